@@ -1,1 +1,3 @@
-export {};
+export * from './catalogApi.js';
+export * from './coachApi.js';
+export * from './validator.js';

@@ -1,0 +1,2 @@
+export { createCatalogClient } from './catalogClient.js';
+export { createCoachClient } from './coachClient.js';
