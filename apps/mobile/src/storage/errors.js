@@ -1,0 +1,15 @@
+/**
+ * A failure whose cause the UI can name. `code` is one of:
+ * - 'unavailable': the storage rejected a read or a write
+ * - 'corrupt': data does not parse or does not match its schema
+ * - 'newer': data has a format version above FORMAT_VERSION
+ * - 'oversized': a storage value or a backup file exceeds its size limit
+ * - 'empty', 'foreign', 'truncated': a file is not a complete backup
+ */
+export class StorageError extends Error {
+  constructor(code, message, options) {
+    super(message, options);
+    this.name = 'StorageError';
+    this.code = code;
+  }
+}

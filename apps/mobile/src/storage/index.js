@@ -1,0 +1,2 @@
+export { createEmptyRecords } from './records';
+export { createStore } from './store';

@@ -1,0 +1,36 @@
+import { StorageError } from './errors';
+
+// Android writes a larger value without complaint, but cannot read it through its 2 MB cursor.
+const MAX_VALUE_BYTES = 1_900_000;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+function isOversized(text) {
+  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return false;
+  return new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
+}
+
+/** Returns the `[key, text]` pair that stores `value`. Throws if it could not be read back. */
+export function serializeEntry(key, value) {
+  const text = JSON.stringify(value);
+  if (isOversized(text)) {
+    throw new StorageError('oversized', `The value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
+  }
+  return [key, text];
+}
+
+/** Parses the JSON object stored under `key`. `text` is null when the key is missing. */
+export function parseEntry(key, text) {
+  const value = parseJsonOrNull(text);
+  if (value === null || typeof value !== 'object') {
+    throw new StorageError('corrupt', `The value of ${key} is missing or not a JSON object`);
+  }
+  return value;
+}
+
+export function parseJsonOrNull(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
