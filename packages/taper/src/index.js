@@ -1,0 +1,30 @@
+export { parseAmount } from './amounts.js';
+export { BADGE_DAYS, getNextBadge, listEarnedBadges } from './badges.js';
+export { estimateBedtimeCaffeine } from './bedtime.js';
+export {
+  addDays,
+  clampDayToPlan,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  DAYS_PER_YEAR,
+  getWeekdayIndex,
+} from './days.js';
+export { countDaysFree, getDaySummary } from './daySummary.js';
+export { getLimitLevel } from './limits.js';
+export {
+  compareByTime,
+  createBackdatedMoment,
+  createMoment,
+  getDayStart,
+  listLoggableDays,
+} from './moments.js';
+export { previewPlan } from './preview.js';
+export { applyPrice, getPriceOn, roundMoney } from './prices.js';
+export { deriveProgress } from './progress.js';
+export { getDailyShare, getTargetQuota, weeklyQuotas } from './quotas.js';
+export { PORTIONS } from './usage.js';
+export { getWeekOf, isOverQuota, listPlannedWeeks } from './weeks.js';
+
+export * from './insights/index.js';
+export * from './savings/index.js';
+export * from './snapshot.js';

@@ -1,0 +1,7 @@
+const AMBER_FROM_PERCENT = 80;
+
+/** Returns 'green' below 80% of `limitMg`, 'amber' from 80% to 100% inclusive, and 'red' above. */
+export function getLimitLevel(caffeineMg, limitMg) {
+  if (caffeineMg > limitMg) return 'red';
+  return caffeineMg * 100 >= limitMg * AMBER_FROM_PERCENT ? 'amber' : 'green';
+}

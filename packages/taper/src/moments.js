@@ -1,0 +1,50 @@
+import {
+  addDays,
+  clampDayToPlan,
+  countDaysBetween,
+  formatIsoDay,
+  formatTwoDigits,
+} from './days.js';
+
+const MAX_BACKDATE_DAYS = 7;
+
+/** Returns `{ at, day, time }` for `date` on the device's clock. */
+export function createMoment(date, dayStartHour = 0) {
+  const calendarDay = formatIsoDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
+  return {
+    at: date.toISOString(),
+    day: date.getHours() < dayStartHour ? addDays(calendarDay, -1) : calendarDay,
+    time: `${formatTwoDigits(date.getHours())}:${formatTwoDigits(date.getMinutes())}`,
+  };
+}
+
+function createLocalDate(calendarDay, hour, minute) {
+  const [year, month, dayOfMonth] = calendarDay.split('-').map(Number);
+  return new Date(year, month - 1, dayOfMonth, hour, minute);
+}
+
+/** Returns the moment at `time` within `day`. Before `dayStartHour`, that is on the next date. */
+export function createBackdatedMoment(day, time, dayStartHour = 0) {
+  const [hour, minute] = time.split(':').map(Number);
+  const calendarDay = hour < dayStartHour ? addDays(day, 1) : day;
+  return { at: createLocalDate(calendarDay, hour, minute).toISOString(), day, time };
+}
+
+/** Returns the Date at which `day` begins in the device's time zone. */
+export function getDayStart(day, dayStartHour = 0) {
+  return createLocalDate(day, dayStartHour, 0);
+}
+
+/** Lists the days that a log may be dated, today first. */
+export function listLoggableDays(plan, today) {
+  const lastDay = clampDayToPlan(plan, today);
+  const earlierDayCount = Math.min(MAX_BACKDATE_DAYS, countDaysBetween(plan.startDate, lastDay));
+  return Array.from({ length: earlierDayCount + 1 }, (_, offset) => addDays(lastDay, -offset));
+}
+
+/** Orders records by `day`, then by `at`. */
+export function compareByTime(first, second) {
+  if (first.day !== second.day) return first.day < second.day ? -1 : 1;
+  if (first.at !== second.at) return first.at < second.at ? -1 : 1;
+  return 0;
+}
