@@ -1,6 +1,16 @@
+export { applyOpenedDay, countDaysInRange, hasOpenAbsence } from './absences.js';
+export {
+  applyAdjustment,
+  applySetUp,
+  BASE_PER_WEEK_RANGE,
+  getRecentIntake,
+  getTargetRange,
+  isSetUpCorrectable,
+} from './adjustments.js';
 export { parseAmount } from './amounts.js';
 export { BADGE_DAYS, getNextBadge, listEarnedBadges } from './badges.js';
 export { estimateBedtimeCaffeine } from './bedtime.js';
+export { findCaffeineRise } from './caffeineRise.js';
 export {
   addDays,
   clampDayToPlan,
@@ -18,10 +28,11 @@ export {
   getDayStart,
   listLoggableDays,
 } from './moments.js';
+export { findDueNotice } from './notices.js';
 export { previewPlan } from './preview.js';
 export { applyPrice, getPriceOn, roundMoney } from './prices.js';
 export { deriveProgress } from './progress.js';
-export { getDailyShare, getTargetQuota, weeklyQuotas } from './quotas.js';
+export { getDailyShare, getTargetQuota, QUOTA_STEP, weeklyQuotas } from './quotas.js';
 export { PORTIONS } from './usage.js';
 export { getWeekOf, isOverQuota, listPlannedWeeks } from './weeks.js';
 

@@ -1,12 +1,18 @@
 import { DAYS_PER_WEEK } from './days.js';
 
+export const QUOTA_STEP = 0.5;
+
 // Floating-point error puts some exact ties just below the half: 87.5 * 0.7 is 61.24999999999999.
 // The tests compare every reachable schedule with exact integer arithmetic.
 const TIE_TOLERANCE = 1e-9;
 
 /** Rounds to the nearest 0.5, ties up. */
-export function roundToHalf(value) {
+function roundToHalf(value) {
   return Math.round(value * 2 + TIE_TOLERANCE) / 2;
+}
+
+export function roundUpToHalf(value) {
+  return Math.ceil(value * 2) / 2;
 }
 
 /** Returns the weekly quota at which a plan or schedule stops falling. */
@@ -39,5 +45,5 @@ export function weeklyQuotas({ baselinePerWeek, goalType, targetPerWeek, paceFac
 
 /** Returns one day's share of a weekly quota, rounded up to 0.5. */
 export function getDailyShare(quota) {
-  return Math.ceil((quota * 2) / DAYS_PER_WEEK) / 2;
+  return roundUpToHalf(quota / DAYS_PER_WEEK);
 }

@@ -39,3 +39,10 @@ export function sumDailyUsage({ drinkLogs, logDayIndexes, estimates, startDate, 
 
   return { usage, caffeineMg, estimateFlags };
 }
+
+/** Sums a daily array from `startIndex` (0 if negative) up to, but not including, `endIndex`. */
+export function sumRange(values, startIndex, endIndex) {
+  return values
+    .subarray(Math.max(0, startIndex), endIndex)
+    .reduce((total, value) => total + value, 0);
+}
