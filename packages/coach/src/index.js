@@ -1,0 +1,1 @@
+export { findUrgentReply, isUrgentReply } from './urgentReplies.js';
