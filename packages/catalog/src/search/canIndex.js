@@ -1,0 +1,106 @@
+import MiniSearch from 'minisearch';
+
+import { getTitleKey } from '../drinks.js';
+import { getContinent } from '../markets.js';
+import { listFoldedWords } from '../text.js';
+import { STOP_WORDS } from './vocabulary.js';
+
+const MAX_JOINED_WORD_COUNT = 3;
+
+/** Lists each word and each run of adjacent words, joined, so "redbull" matches "Red Bull". */
+function listTerms(words) {
+  return words.flatMap((_word, start) =>
+    words.slice(start, start + MAX_JOINED_WORD_COUNT).map((lastWord, offset) => {
+      const end = start + offset + 1;
+      const text = words.slice(start, end).join('');
+      return { text, start, end, lastWordOffset: text.length - lastWord.length };
+    })
+  );
+}
+
+function incrementCount(counts, key) {
+  counts[key] = (counts[key] ?? 0) + 1;
+}
+
+/**
+ * Groups `drinks` into cans (equal title, size and caffeine) and indexes their titles.
+ * Creation does no work: `indexRows` does it, at once or in batches.
+ */
+export function createCanIndex(drinks) {
+  const cans = [];
+  const cansByKey = new Map();
+  const brandsByKey = new Map();
+  const miniSearch = new MiniSearch({
+    fields: ['text'],
+    tokenize: text => text.split(' '),
+    processTerm: term => term,
+  });
+  let indexedRowCount = 0;
+
+  function getOrCreateBrand(brandKey) {
+    if (!brandsByKey.has(brandKey)) {
+      brandsByKey.set(brandKey, { rowCount: 0, sizeCounts: {}, sizeCountsByContinent: {} });
+    }
+    return brandsByKey.get(brandKey);
+  }
+
+  function addCan(drink) {
+    const brandWords = listFoldedWords(drink.brand ?? '');
+    const nameWords = listFoldedWords(drink.name);
+    // A drink without a brand keeps its stop words, which may be its whole name.
+    const words = drink.brand
+      ? [...brandWords, ...nameWords.filter(word => !STOP_WORDS.has(word))]
+      : nameWords;
+    const brand = getOrCreateBrand(brandWords.join(''));
+    const can = {
+      id: cans.length,
+      sizeMl: drink.sizeMl,
+      brand,
+      brandWordCount: brandWords.length,
+      words,
+      terms: listTerms(words),
+      drinks: [],
+    };
+    cans.push(can);
+    miniSearch.add({ id: can.id, text: can.terms.map(({ text }) => text).join(' ') });
+    return can;
+  }
+
+  function addDrink(drink) {
+    const canKey = `${getTitleKey(drink)} ${drink.sizeMl} ${drink.caffeineMg}`;
+    if (!cansByKey.has(canKey)) cansByKey.set(canKey, addCan(drink));
+    const can = cansByKey.get(canKey);
+    can.drinks.push(drink);
+
+    const { brand } = can;
+    const continent = getContinent(drink.market) ?? 'unknown';
+    brand.rowCount += 1;
+    brand.sizeCountsByContinent[continent] ??= {};
+    incrementCount(brand.sizeCountsByContinent[continent], drink.sizeMl);
+    incrementCount(brand.sizeCounts, drink.sizeMl);
+  }
+
+  /** Indexes up to `rowCount` more rows. Returns true once every row is indexed. */
+  function indexRows(rowCount = drinks.length) {
+    const rows = drinks.slice(indexedRowCount, indexedRowCount + rowCount);
+    rows.forEach(addDrink);
+    indexedRowCount += rows.length;
+    return indexedRowCount === drinks.length;
+  }
+
+  /** Returns `{ can, terms }` for each can with a term that matches. `options` are MiniSearch's. */
+  function findTerms(text, options) {
+    indexRows();
+    return miniSearch.search(text, options).map(result => ({
+      can: cans[result.id],
+      terms: cans[result.id].terms.filter(term => result.terms.includes(term.text)),
+    }));
+  }
+
+  function listCans() {
+    indexRows();
+    return cans;
+  }
+
+  return { indexRows, findTerms, listCans };
+}

@@ -1,0 +1,105 @@
+import { listSynonyms } from './vocabulary.js';
+
+/** How well a can matches one query token. Lower is better. */
+export const QUALITY = { exact: 0, partial: 1, typo: 2, missing: 3 };
+
+// 8.4 fl oz is 248 ml and is sold as 250 ml; 2 fl oz shots are listed as 57 or 59 ml.
+const SIZE_TOLERANCE = 0.04;
+const MIN_TRANSPOSITION_LENGTH = 3;
+
+/** Lists each token and each adjacent pair, joined, so "rock star" matches "Rockstar". */
+function listSpans(tokens) {
+  return tokens.flatMap((token, index) => {
+    if (token.type === 'size') return [];
+    const spans = [{ text: token.text, tokenIndexes: [index] }];
+    const nextToken = tokens[index + 1];
+    if (nextToken && nextToken.type !== 'size') {
+      spans.push({ text: token.text + nextToken.text, tokenIndexes: [index, index + 1] });
+    }
+    return spans;
+  });
+}
+
+function getMaxEditDistance({ text, tokenIndexes }) {
+  if (text.length < 4) return 0;
+  return text.length < 7 || tokenIndexes.length > 1 ? 1 : 2;
+}
+
+/** Levenshtein distance counts swapped letters as two edits, which is too many for short words. */
+function listTranspositions(text) {
+  if (text.length < MIN_TRANSPOSITION_LENGTH) return [];
+  return Array.from(
+    { length: text.length - 1 },
+    (_value, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2)
+  );
+}
+
+function listLookups(span, allowsTypos) {
+  const lookups = [
+    { text: span.text, quality: QUALITY.exact, options: { prefix: true } },
+    ...listSynonyms(span.text).map(text => ({ text, quality: QUALITY.partial, options: {} })),
+  ];
+  if (!allowsTypos || /\d/.test(span.text)) return lookups;
+  return [
+    ...lookups,
+    { text: span.text, quality: QUALITY.typo, options: { fuzzy: getMaxEditDistance(span) } },
+    ...listTranspositions(span.text).map(text => ({
+      text,
+      quality: QUALITY.typo,
+      options: { prefix: true },
+    })),
+  ];
+}
+
+function recordTerm(match, term, span, lookup) {
+  // "red" is a prefix of the joined term "redbull", but does not match the word "bull".
+  if (lookup.text.length <= term.lastWordOffset) return;
+  const quality = Math.max(
+    lookup.quality,
+    term.text === lookup.text ? QUALITY.exact : QUALITY.partial
+  );
+  for (const index of span.tokenIndexes) {
+    match.qualities[index] = Math.min(match.qualities[index], quality);
+  }
+  match.isWordMatched.fill(true, term.start, term.end);
+}
+
+function getSizeQuality(token, sizeMl) {
+  if (token.sizesMl.some(size => Math.abs(size - sizeMl) <= sizeMl * SIZE_TOLERANCE)) {
+    return QUALITY.exact;
+  }
+  const isPrefix = token.type === 'number' && String(sizeMl).startsWith(token.text);
+  return isPrefix ? QUALITY.partial : QUALITY.missing;
+}
+
+/**
+ * Returns `{ can, qualities, isWordMatched }` for each candidate can. `qualities` has a QUALITY
+ * for each of `tokens`, and `isWordMatched` has a boolean for each word of the can's title.
+ */
+export function matchCans(canIndex, tokens, { allowsTypos }) {
+  const matchesByCan = new Map();
+
+  function getOrCreateMatch(can) {
+    if (!matchesByCan.has(can)) {
+      matchesByCan.set(can, {
+        can,
+        qualities: tokens.map(token => getSizeQuality(token, can.sizeMl)),
+        isWordMatched: can.words.map(() => false),
+      });
+    }
+    return matchesByCan.get(can);
+  }
+
+  // A query without words, such as "500 ml", can match any can by size.
+  if (tokens.every(({ type }) => type !== 'word')) canIndex.listCans().forEach(getOrCreateMatch);
+
+  for (const span of listSpans(tokens)) {
+    for (const lookup of listLookups(span, allowsTypos)) {
+      for (const { can, terms } of canIndex.findTerms(lookup.text, lookup.options)) {
+        const match = getOrCreateMatch(can);
+        terms.forEach(term => recordTerm(match, term, span, lookup));
+      }
+    }
+  }
+  return [...matchesByCan.values()];
+}

@@ -1,0 +1,68 @@
+import { LIMITS } from '@dwindle/schemas';
+
+import { ML_PER_FLUID_OUNCE } from '../drinks.js';
+import { listFoldedWords, toAsciiDigits } from '../text.js';
+import { STOP_WORDS } from './vocabulary.js';
+
+const MAX_TOKEN_COUNT = 12;
+
+// Each pattern includes the unit's prefixes, so results are stable while the unit is being typed.
+const UNITS = [
+  { pattern: /^ml?$/, factor: 1 },
+  { pattern: /^cl$/, factor: 10 },
+  { pattern: /^(l|ltr|lit(er|re)s?)$/, factor: 1000 },
+  { pattern: /^(fl?|(fl)?oz?|fluid|ounces?)$/, factor: ML_PER_FLUID_OUNCE },
+];
+
+// Names such as "C4" and "VR46" have no word boundary before their digits, so they stay whole.
+const NUMBER_PATTERN = /\b(\d+(?:[.,]\d+)?)/;
+const JOINED_SUFFIX_PATTERN = /([a-z]{3})(?=energy|drink|\d\d)/g;
+
+function findUnit(token) {
+  return token && UNITS.find(({ pattern }) => pattern.test(token.text));
+}
+
+function splitTokens(query) {
+  return toAsciiDigits(query.slice(0, LIMITS.searchQueryLength))
+    .toLowerCase()
+    .replace(JOINED_SUFFIX_PATTERN, '$1 ')
+    .split(NUMBER_PATTERN)
+    .flatMap((part, index) =>
+      // split() puts the captured numbers at the odd indexes.
+      index % 2 === 1
+        ? { text: part, amount: Number(part.replace(',', '.')) }
+        : listFoldedWords(part).map(text => ({ text, amount: null }))
+    );
+}
+
+/** Merges each number with the unit after it. A number without a unit may be in any unit. */
+function classifyTokens(rawTokens) {
+  const tokens = [];
+  rawTokens.forEach((token, index) => {
+    const { text, amount } = token;
+    if (amount !== null) {
+      const unit = findUnit(rawTokens[index + 1]);
+      const sizesMl = (unit ? [unit] : UNITS).map(({ factor }) => amount * factor);
+      tokens.push({ type: unit ? 'size' : 'number', text, sizesMl });
+    } else if (tokens.at(-1)?.type !== 'size' || !findUnit(token)) {
+      tokens.push({ type: 'word', text, sizesMl: [] });
+    }
+  });
+  return tokens;
+}
+
+function removeStopWords(tokens) {
+  const keptTokens = tokens.filter(({ text }) => !STOP_WORDS.has(text));
+  return keptTokens.length > 0 ? keptTokens : tokens;
+}
+
+/**
+ * Parses a search query into `{ tokens, words }`.
+ * A token is `{ type, text, sizesMl }`. Its type is 'word', 'size' ("12 oz") or 'number', which
+ * may be a size ("red bull 355") or part of a name ("28 black").
+ * `words` holds the folded text of the 'word' tokens.
+ */
+export function parseQuery(query) {
+  const tokens = removeStopWords(classifyTokens(splitTokens(query))).slice(0, MAX_TOKEN_COUNT);
+  return { tokens, words: tokens.filter(({ type }) => type === 'word').map(({ text }) => text) };
+}
