@@ -49,7 +49,7 @@ const MEDICAL_PATTERNS = [
 function normalizeText(text) {
   return text
     .toLowerCase()
-    .replace(/['’`]/g, '')
+    .replace(/n['’`]t/g, 'nt')
     .replace(/[^a-z0-9.?!]+/g, ' ');
 }
 
