@@ -18,6 +18,18 @@ function listTerms(words) {
   );
 }
 
+function listTitleWords({ brand, name }) {
+  const nameWords = listFoldedWords(name);
+  // A drink without a brand keeps its stop words, which may be its whole name.
+  if (!brand) return nameWords;
+  return [...listFoldedWords(brand), ...nameWords.filter(word => !STOP_WORDS.has(word))];
+}
+
+/** Returns the folded terms under which `drink` is indexed. */
+export function listIndexTerms(drink) {
+  return listTerms(listTitleWords(drink)).map(({ text }) => text);
+}
+
 function incrementCount(counts, key) {
   counts[key] = (counts[key] ?? 0) + 1;
 }
@@ -46,11 +58,7 @@ export function createCanIndex(drinks) {
 
   function addCan(drink) {
     const brandWords = listFoldedWords(drink.brand ?? '');
-    const nameWords = listFoldedWords(drink.name);
-    // A drink without a brand keeps its stop words, which may be its whole name.
-    const words = drink.brand
-      ? [...brandWords, ...nameWords.filter(word => !STOP_WORDS.has(word))]
-      : nameWords;
+    const words = listTitleWords(drink);
     const brand = getOrCreateBrand(brandWords.join(''));
     const can = {
       id: cans.length,

@@ -1,10 +1,11 @@
+import { parseQuery } from './query.js';
 import { listSynonyms } from './vocabulary.js';
 
 /** How well a can matches one query token. Lower is better. */
 export const QUALITY = { exact: 0, partial: 1, typo: 2, missing: 3 };
 
 // 8.4 fl oz is 248 ml and is sold as 250 ml; 2 fl oz shots are listed as 57 or 59 ml.
-const SIZE_TOLERANCE = 0.04;
+export const SIZE_TOLERANCE = 0.04;
 const MIN_TRANSPOSITION_LENGTH = 3;
 
 /** Lists each token and each adjacent pair, joined, so "rock star" matches "Rockstar". */
@@ -18,6 +19,11 @@ function listSpans(tokens) {
     }
     return spans;
   });
+}
+
+/** Returns the folded terms that `query` is looked up by, synonyms included. */
+export function listQueryTerms(query) {
+  return listSpans(parseQuery(query).tokens).flatMap(({ text }) => [text, ...listSynonyms(text)]);
 }
 
 function getMaxEditDistance({ text, tokenIndexes }) {

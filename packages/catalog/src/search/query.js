@@ -66,3 +66,9 @@ export function parseQuery(query) {
   const tokens = removeStopWords(classifyTokens(splitTokens(query))).slice(0, MAX_TOKEN_COUNT);
   return { tokens, words: tokens.filter(({ type }) => type === 'word').map(({ text }) => text) };
 }
+
+/** Returns the first size with a unit in `text`, in whole ml, or null: '8.4 fl oz' → 248. */
+export function parseSizeMl(text) {
+  const size = parseQuery(text).tokens.find(({ type }) => type === 'size');
+  return size ? Math.round(size.sizesMl[0]) : null;
+}
