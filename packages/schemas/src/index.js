@@ -1,3 +1,10 @@
+export {
+  validateCatalogDrink,
+  validateCatalogSearchResult,
+  validateCoachReply,
+  validateEvents,
+  validateProfile,
+} from '../generated/validators.cjs';
 export * from './api.js';
 export * from './enums.js';
 export * from './limits.js';

@@ -4,10 +4,10 @@ import { GOAL_TYPES, PACE_FACTORS, TRIGGERS } from './enums.js';
 import { LIMITS } from './limits.js';
 
 // The year range bounds the number of days that a restored file can make the app iterate over.
-const YEAR_PATTERN = '(19[7-9]\\d|2[01]\\d\\d)';
-const MONTH_AND_DAY_PATTERN = '(?!02-3|(0[469]|11)-31)(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])';
+const YEAR_PATTERN = '(?:19[7-9]\\d|2[01]\\d\\d)';
+const MONTH_AND_DAY_PATTERN = '(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])';
 const DAY_PATTERN = `${YEAR_PATTERN}-${MONTH_AND_DAY_PATTERN}`;
-const TIME_PATTERN = '([01]\\d|2[0-3]):[0-5]\\d';
+const TIME_PATTERN = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 
 function defineObject(properties) {
   return {
@@ -32,11 +32,14 @@ function allowNull(schema) {
 
 const boolean = { type: 'boolean' };
 const string = { type: 'string' };
-const id = { type: 'string', pattern: '\\S' };
+const id = string;
 const quantity = { type: 'number', minimum: 0 };
 const day = { type: 'string', pattern: `^${DAY_PATTERN}$` };
 const time = { type: 'string', pattern: `^${TIME_PATTERN}$` };
-const instant = { type: 'string', pattern: `^${DAY_PATTERN}T${TIME_PATTERN}:[0-5]\\d(\\.\\d+)?Z$` };
+const instant = {
+  type: 'string',
+  pattern: `^${DAY_PATTERN}T${TIME_PATTERN}:[0-5]\\d(?:\\.\\d{3})?Z$`,
+};
 const moment = { at: instant, day, time };
 const currency = { type: 'string', pattern: '^[A-Z]{3}$' };
 const relativePath = { type: 'string', pattern: '^([\\w-]+/)*[\\w-]+\\.\\w+$' };

@@ -1,23 +1,20 @@
-import { createValidator, eventsSchema, profileSchema } from '@dwindle/schemas';
+import { validateEvents, validateProfile } from '@dwindle/schemas';
 
 import { StorageError } from './errors';
 import { mapCollections, pickProfile } from './records';
 
-const findProfileError = createValidator(profileSchema);
-const findEventsError = createValidator(eventsSchema);
-
-function throwSchemaError({ instancePath, message, params }) {
+function assertValid(validate, value) {
+  if (validate(value)) return;
+  const [{ instancePath, message, params }] = validate.errors;
   throw new StorageError('corrupt', `records${instancePath} ${message}: ${JSON.stringify(params)}`);
 }
 
 export function assertValidProfile(profile) {
-  const error = findProfileError(profile);
-  if (error) throwSchemaError(error);
+  assertValid(validateProfile, profile);
 }
 
 export function assertValidEvents(events) {
-  const error = findEventsError(events);
-  if (error) throwSchemaError(error);
+  assertValid(validateEvents, events);
 }
 
 export function assertValidRecords(records) {
