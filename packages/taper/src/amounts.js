@@ -18,7 +18,7 @@ const CURRENCY_PATTERNS = [
 // Captures the text before the number, the number, and the text after it. A separator that follows
 // a letter belongs to the prefix, so "Rs.50" is 50 and "$.50" is 0.5.
 const AMOUNT_PARTS =
-  /^(\D*[a-z]\.|\D*?)\s*([.,\u066b]?\d(?:[\d.,\u066b'\s]*\d)?)[.,\u066b]?\s*(\D*)$/i;
+  /^(\D*[a-z]\.|\D*?)\s*([.,\u066b]?\d(?:[\d.,\u066b'\s]*\d)?[.,\u066b]?)\s*(\D*)$/i;
 // Groups of three, or the Indian style (1,20,000), with one separator throughout.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'\s])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 const DIGITS_ONLY = /^\d*$/;
