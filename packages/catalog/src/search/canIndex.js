@@ -6,16 +6,35 @@ import { listFoldedWords } from '../text.js';
 import { STOP_WORDS } from './vocabulary.js';
 
 const MAX_JOINED_WORD_COUNT = 3;
+const MIN_PREFIX_LENGTH = 5;
 
-/** Lists each word and each run of adjacent words, joined, so "redbull" matches "Red Bull". */
+/**
+ * Lists each word and each run of adjacent words, joined, so "redbull" matches "Red Bull".
+ * A term covers `words` from `start` up to, but excluding, `end`.
+ */
 function listTerms(words) {
   return words.flatMap((_word, start) =>
     words.slice(start, start + MAX_JOINED_WORD_COUNT).map((lastWord, offset) => {
       const end = start + offset + 1;
       const text = words.slice(start, end).join('');
-      return { text, start, end, lastWordOffset: text.length - lastWord.length };
+      return { text, start, end, lastWordOffset: text.length - lastWord.length, isPrefix: false };
     })
   );
+}
+
+/** MiniSearch has no fuzzy prefix search. With the first word's prefixes, "celci" finds Celsius. */
+function listPrefixTerms([firstWord = '']) {
+  const terms = [];
+  for (let length = MIN_PREFIX_LENGTH; length < firstWord.length; length++) {
+    terms.push({
+      text: firstWord.slice(0, length),
+      start: 0,
+      end: 1,
+      lastWordOffset: 0,
+      isPrefix: true,
+    });
+  }
+  return terms;
 }
 
 function listTitleWords({ brand, name }) {
@@ -30,8 +49,10 @@ export function listIndexTerms(drink) {
   return listTerms(listTitleWords(drink)).map(({ text }) => text);
 }
 
-function incrementCount(counts, key) {
-  counts[key] = (counts[key] ?? 0) + 1;
+/** Row counts measure how common a can is. They are kept in total and for each continent. */
+function incrementRowCount(rowCounts, continent) {
+  rowCounts.total += 1;
+  if (continent) rowCounts[continent] = (rowCounts[continent] ?? 0) + 1;
 }
 
 /**
@@ -51,7 +72,7 @@ export function createCanIndex(drinks) {
 
   function getOrCreateBrand(brandKey) {
     if (!brandsByKey.has(brandKey)) {
-      brandsByKey.set(brandKey, { rowCount: 0, sizeCounts: {}, sizeCountsByContinent: {} });
+      brandsByKey.set(brandKey, { rowCounts: { total: 0 }, rowCountsBySize: {} });
     }
     return brandsByKey.get(brandKey);
   }
@@ -66,8 +87,9 @@ export function createCanIndex(drinks) {
       brand,
       brandWordCount: brandWords.length,
       words,
-      terms: listTerms(words),
+      terms: [...listTerms(words), ...listPrefixTerms(words)],
       drinks: [],
+      rowCounts: { total: 0 },
     };
     cans.push(can);
     miniSearch.add({ id: can.id, text: can.terms.map(({ text }) => text).join(' ') });
@@ -81,11 +103,11 @@ export function createCanIndex(drinks) {
     can.drinks.push(drink);
 
     const { brand } = can;
-    const continent = getContinent(drink.market) ?? 'unknown';
-    brand.rowCount += 1;
-    brand.sizeCountsByContinent[continent] ??= {};
-    incrementCount(brand.sizeCountsByContinent[continent], drink.sizeMl);
-    incrementCount(brand.sizeCounts, drink.sizeMl);
+    const continent = getContinent(drink.market);
+    brand.rowCountsBySize[drink.sizeMl] ??= { total: 0 };
+    incrementRowCount(can.rowCounts, continent);
+    incrementRowCount(brand.rowCounts, continent);
+    incrementRowCount(brand.rowCountsBySize[drink.sizeMl], continent);
   }
 
   /** Indexes up to `rowCount` more rows. Returns true once every row is indexed. */

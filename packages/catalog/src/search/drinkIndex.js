@@ -3,6 +3,7 @@ import { LIMITS } from '@dwindle/schemas';
 import { normalizeBarcode } from '../barcodes.js';
 import { isSameCan } from '../drinks.js';
 import { getMarketOfRegion } from '../markets.js';
+import { foldText } from '../text.js';
 import { createCanIndex } from './canIndex.js';
 import { matchCans } from './matching.js';
 import { parseQuery } from './query.js';
@@ -50,9 +51,9 @@ export function searchIndexes({ ownIndex = EMPTY_INDEX, catalogIndexes }, query,
   const barcode = normalizeBarcode(query);
   if (barcode) return searchByBarcode({ ownIndex, catalogIndexes }, barcode);
 
-  const { tokens } = parseQuery(query);
-  if (tokens.length === 0) return { ownDrinks: [], catalogDrinks: [], isApproximate: false };
+  if (foldText(query) === '') return { ownDrinks: [], catalogDrinks: [], isApproximate: false };
 
+  const { tokens } = parseQuery(query);
   // Fuzzy lookups dominate the cost, and can't improve on a match without a penalty.
   const indexes = [ownIndex, ...catalogIndexes];
   let best = findBestMatches(indexes, tokens, { allowsTypos: false });

@@ -10,15 +10,17 @@ const MIN_TRANSPOSITION_LENGTH = 3;
 
 /** Lists each token and each adjacent pair, joined, so "rock star" matches "Rockstar". */
 function listSpans(tokens) {
-  return tokens.flatMap((token, index) => {
-    if (token.type === 'size') return [];
-    const spans = [{ text: token.text, tokenIndexes: [index] }];
-    const nextToken = tokens[index + 1];
-    if (nextToken && nextToken.type !== 'size') {
-      spans.push({ text: token.text + nextToken.text, tokenIndexes: [index, index + 1] });
-    }
-    return spans;
-  });
+  // Longer tokens are more specific, so they are paired with title words first.
+  const singles = tokens
+    .map(({ text }, index) => ({ text, tokenIndexes: [index] }))
+    .sort((first, second) => second.text.length - first.text.length);
+  const pairs = tokens.slice(1).map(({ text }, index) => ({
+    text: tokens[index].text + text,
+    tokenIndexes: [index, index + 1],
+  }));
+  return [...singles, ...pairs].filter(({ tokenIndexes }) =>
+    tokenIndexes.every(index => tokens[index].type !== 'size')
+  );
 }
 
 /** Returns the folded terms that `query` is looked up by, synonyms included. */
@@ -57,17 +59,26 @@ function listLookups(span, allowsTypos) {
   ];
 }
 
-function recordTerm(match, term, span, lookup) {
+/**
+ * Picks the one term that a lookup accounts for. Tokens and title words pair one to one, so
+ * "red bull" leaves the Edition's "Red" unmatched and "monster mon" matches only Monarch.
+ */
+function selectTerm(match, terms, span, lookup) {
   // "red" is a prefix of the joined term "redbull", but does not match the word "bull".
-  if (lookup.text.length <= term.lastWordOffset) return;
-  const quality = Math.max(
-    lookup.quality,
-    term.text === lookup.text ? QUALITY.exact : QUALITY.partial
+  const reachedTerms = terms.filter(term => lookup.text.length > term.lastWordOffset);
+  return (
+    reachedTerms.find(term => span.tokenIndexes.includes(match.wordTokenIndexes[term.end - 1])) ??
+    reachedTerms.find(term => match.wordTokenIndexes[term.end - 1] === null)
   );
+}
+
+function recordTerm(match, term, span, lookup) {
+  const isWholeTerm = term.text === lookup.text && !term.isPrefix;
+  const quality = Math.max(lookup.quality, isWholeTerm ? QUALITY.exact : QUALITY.partial);
   for (const index of span.tokenIndexes) {
     match.qualities[index] = Math.min(match.qualities[index], quality);
   }
-  match.isWordMatched.fill(true, term.start, term.end);
+  match.wordTokenIndexes.fill(span.tokenIndexes.at(-1), term.start, term.end);
 }
 
 function getSizeQuality(token, sizeMl) {
@@ -79,8 +90,8 @@ function getSizeQuality(token, sizeMl) {
 }
 
 /**
- * Returns `{ can, qualities, isWordMatched }` for each candidate can. `qualities` has a QUALITY
- * for each of `tokens`, and `isWordMatched` has a boolean for each word of the can's title.
+ * Returns `{ can, qualities, wordTokenIndexes }` for each candidate can. `qualities` has a QUALITY
+ * for each of `tokens`. `wordTokenIndexes` has, for each title word, its token's index or null.
  */
 export function matchCans(canIndex, tokens, { allowsTypos }) {
   const matchesByCan = new Map();
@@ -90,20 +101,21 @@ export function matchCans(canIndex, tokens, { allowsTypos }) {
       matchesByCan.set(can, {
         can,
         qualities: tokens.map(token => getSizeQuality(token, can.sizeMl)),
-        isWordMatched: can.words.map(() => false),
+        wordTokenIndexes: can.words.map(() => null),
       });
     }
     return matchesByCan.get(can);
   }
 
-  // A query without words, such as "500 ml", can match any can by size.
+  // A query without words, such as "500 ml" or "energy drink", can match any can.
   if (tokens.every(({ type }) => type !== 'word')) canIndex.listCans().forEach(getOrCreateMatch);
 
   for (const span of listSpans(tokens)) {
     for (const lookup of listLookups(span, allowsTypos)) {
       for (const { can, terms } of canIndex.findTerms(lookup.text, lookup.options)) {
         const match = getOrCreateMatch(can);
-        terms.forEach(term => recordTerm(match, term, span, lookup));
+        const term = selectTerm(match, terms, span, lookup);
+        if (term) recordTerm(match, term, span, lookup);
       }
     }
   }

@@ -2,7 +2,7 @@ import { LIMITS } from '@dwindle/schemas';
 
 import { ML_PER_FLUID_OUNCE } from '../drinks.js';
 import { listFoldedWords, toAsciiDigits } from '../text.js';
-import { STOP_WORDS } from './vocabulary.js';
+import { isStopWordPrefix, STOP_WORDS } from './vocabulary.js';
 
 const MAX_TOKEN_COUNT = 12;
 
@@ -17,6 +17,7 @@ const UNITS = [
 // Names such as "C4" and "VR46" have no word boundary before their digits, so they stay whole.
 const NUMBER_PATTERN = /\b(\d+(?:[.,]\d+)?)/;
 const JOINED_SUFFIX_PATTERN = /([a-z]{3})(?=energy|drink|\d\d)/g;
+const CAFFEINE_PATTERN = /\d+ ?mg\b/g;
 
 function findUnit(token) {
   return token && UNITS.find(({ pattern }) => pattern.test(token.text));
@@ -25,6 +26,7 @@ function findUnit(token) {
 function splitTokens(query) {
   return toAsciiDigits(query.slice(0, LIMITS.searchQueryLength))
     .toLowerCase()
+    .replace(CAFFEINE_PATTERN, '')
     .replace(JOINED_SUFFIX_PATTERN, '$1 ')
     .split(NUMBER_PATTERN)
     .flatMap((part, index) =>
@@ -52,8 +54,10 @@ function classifyTokens(rawTokens) {
 }
 
 function removeStopWords(tokens) {
-  const keptTokens = tokens.filter(({ text }) => !STOP_WORDS.has(text));
-  return keptTokens.length > 0 ? keptTokens : tokens;
+  // After another word, "ene" is an unfinished "energy". As the first word it may start a brand.
+  const hasUnfinishedStopWord = tokens.length > 1 && isStopWordPrefix(tokens.at(-1).text);
+  const finishedTokens = hasUnfinishedStopWord ? tokens.slice(0, -1) : tokens;
+  return finishedTokens.filter(({ text }) => !STOP_WORDS.has(text));
 }
 
 /**

@@ -5,16 +5,18 @@ import {
   selectNearestDrink,
 } from '../markets.js';
 import { QUALITY } from './matching.js';
-import { PLAIN_NAME, STOP_WORDS } from './vocabulary.js';
+import { isOptionalWord, PLAIN_NAME } from './vocabulary.js';
 
 /** What each kind of mismatch adds to a match's penalty. One of a kind outweighs all lesser kinds. */
 export const PENALTY = { typo: 1, missingSize: 100, missingWord: 10_000 };
 
-function isBrandMatched({ can, isWordMatched }) {
-  // The first word of a drink without a brand stands for its brand.
-  return can.words
-    .slice(0, can.brandWordCount || 1)
-    .every((word, index) => isWordMatched[index] || (index > 0 && STOP_WORDS.has(word)));
+// A title's first word stands for its brand, also in a drink whose `brand` is empty.
+function isBrandMatched(match) {
+  return Number.isInteger(match.wordTokenIndexes[0]);
+}
+
+function countMatchedWords(match) {
+  return match.wordTokenIndexes.filter(index => index !== null).length;
 }
 
 function getTokenPenalty(token, quality) {
@@ -30,51 +32,76 @@ export function getPenalty(match, tokens) {
     0
   );
   if (penalty >= PENALTY.missingWord && !isBrandMatched(match)) return Infinity;
-  if (penalty >= PENALTY.missingSize && !match.isWordMatched.includes(true)) return Infinity;
+  if (penalty >= PENALTY.missingSize && countMatchedWords(match) === 0) return Infinity;
   return penalty;
 }
 
-function countUnmatchedWords({ can, isWordMatched }) {
+function countUnmatchedWords({ can, wordTokenIndexes }, startIndex) {
   return can.words.filter(
-    (word, index) => !isWordMatched[index] && word !== PLAIN_NAME && !STOP_WORDS.has(word)
+    (word, index) =>
+      index >= startIndex && wordTokenIndexes[index] === null && !isOptionalWord(word)
   ).length;
 }
 
+function createCandidate(match, market) {
+  const drink = selectNearestDrink(match.can.drinks, market);
+  const hasPartialToken = match.qualities.includes(QUALITY.partial);
+  return {
+    match,
+    drink,
+    hasPartialToken,
+    marketDistance: getMarketDistance(drink.market, market),
+    isFullTitle: !hasPartialToken && countUnmatchedWords(match, 0) === 0,
+  };
+}
+
+/**
+ * Returns the candidates that outrank the person's market: cans of their region whose whole title
+ * was typed or, failing that, the plain can of a bare brand from anywhere.
+ */
+function selectTopCandidates(candidates) {
+  const fullTitles = candidates.filter(({ isFullTitle }) => isFullTitle);
+  const nearby = fullTitles.filter(({ marketDistance }) => marketDistance < MARKET_DISTANCE.other);
+  if (nearby.length > 0) return nearby;
+  return fullTitles.filter(({ match }) => match.can.words.at(-1) === PLAIN_NAME);
+}
+
 /** Returns the ranking criteria in order of precedence. Lower values rank first. */
-function getSortKey(match, drink, market) {
-  const { can, qualities, isWordMatched } = match;
-  const marketDistance = getMarketDistance(drink.market, market);
-  const unmatchedWordCount = countUnmatchedWords(match);
-  const hasPartialToken = qualities.includes(QUALITY.partial);
-  const isFullTitle =
-    unmatchedWordCount === 0 && !hasPartialToken && marketDistance < MARKET_DISTANCE.other;
+function getSortKey({ match, hasPartialToken, marketDistance }, isTop, rowCountKey) {
+  const { can } = match;
+  const sizeRowCounts = can.brand.rowCountsBySize[can.sizeMl];
   return [
-    // Of two full titles the longer wins: "red bull red" means the Red Edition, not the Original.
-    isFullTitle ? -isWordMatched.filter(Boolean).length : 0,
-    isWordMatched[0] ? 0 : 1,
+    isTop ? 0 : 1,
+    isBrandMatched(match) ? 0 : 1,
     marketDistance,
     hasPartialToken ? 1 : 0,
-    unmatchedWordCount,
-    -can.brand.rowCount,
-    -(can.brand.sizeCountsByContinent[getContinent(market)]?.[can.sizeMl] ?? 0),
-    -can.brand.sizeCounts[can.sizeMl],
-    -can.drinks.length,
+    countUnmatchedWords(match, can.brandWordCount),
+    -can.brand.rowCounts.total,
+    -(can.rowCounts[rowCountKey] ?? 0),
+    -(sizeRowCounts[rowCountKey] ?? 0),
+    -can.rowCounts.total,
+    -sizeRowCounts.total,
     can.id,
   ];
 }
 
 function compareSortKeys(first, second) {
-  const index = first.findIndex((value, position) => value !== second[position]);
-  return index === -1 ? 0 : first[index] - second[index];
+  for (let index = 0; index < first.length; index++) {
+    if (first[index] !== second[index]) return first[index] - second[index];
+  }
+  return 0;
 }
 
 /** Returns one drink for each match, best first: the can's row that is nearest to `market`. */
 export function rankMatches(matches, market) {
-  return matches
-    .map(match => {
-      const drink = selectNearestDrink(match.can.drinks, market);
-      return { drink, sortKey: getSortKey(match, drink, market) };
-    })
+  const candidates = matches.map(match => createCandidate(match, market));
+  const topCandidates = new Set(selectTopCandidates(candidates));
+  const rowCountKey = getContinent(market) ?? 'total';
+  return candidates
+    .map(candidate => ({
+      drink: candidate.drink,
+      sortKey: getSortKey(candidate, topCandidates.has(candidate), rowCountKey),
+    }))
     .sort((first, second) => compareSortKeys(first.sortKey, second.sortKey))
     .map(({ drink }) => drink);
 }

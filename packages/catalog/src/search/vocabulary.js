@@ -13,8 +13,22 @@ export const STOP_WORDS = new Set([
   'the',
 ]);
 
-/** The name of a brand's plain can. A query does not have to include it. */
+const MIN_STOP_WORD_PREFIX_LENGTH = 3;
+
+export function isStopWordPrefix(text) {
+  return (
+    text.length >= MIN_STOP_WORD_PREFIX_LENGTH &&
+    [...STOP_WORDS].some(word => word.startsWith(text))
+  );
+}
+
+/** The name of a brand's plain can. */
 export const PLAIN_NAME = 'original';
+
+/** Tells whether a query that omits this title word still names the whole title. */
+export function isOptionalWord(word) {
+  return word === PLAIN_NAME || STOP_WORDS.has(word);
+}
 
 // Folded terms. A term of two words is written without the space.
 const SYNONYM_GROUPS = [
