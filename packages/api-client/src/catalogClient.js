@@ -1,10 +1,7 @@
-import { catalogDrinkSchema, catalogSearchResultSchema } from '@dwindle/schemas';
-import { createBodyReader, createHttpClient } from './http.js';
+import { validateCatalogDrink, validateCatalogSearchResult } from '@dwindle/schemas';
+import { createHttpClient, readBody } from './http.js';
 
 const CATALOG_TIMEOUT_MS = 8_000;
-
-const readDrink = createBodyReader(catalogDrinkSchema);
-const readDrinks = createBodyReader(catalogSearchResultSchema);
 
 /** Both calls reject on a timeout, a network failure, an error status or an invalid body. */
 export function createCatalogClient(baseUrl, { timeoutMs = CATALOG_TIMEOUT_MS } = {}) {
@@ -13,7 +10,7 @@ export function createCatalogClient(baseUrl, { timeoutMs = CATALOG_TIMEOUT_MS } 
   return {
     async search(query, market, { signal } = {}) {
       const response = await http.get('/catalog/search', { params: { q: query, market }, signal });
-      return readDrinks(response);
+      return readBody(response, validateCatalogSearchResult);
     },
 
     /** Resolves to null if the server does not know `code`. */
@@ -22,7 +19,7 @@ export function createCatalogClient(baseUrl, { timeoutMs = CATALOG_TIMEOUT_MS } 
         signal,
         validateStatus: status => status === 200 || status === 404,
       });
-      return response.status === 404 ? null : readDrink(response);
+      return response.status === 404 ? null : readBody(response, validateCatalogDrink);
     },
   };
 }

@@ -1,10 +1,8 @@
-import { coachReplySchema, LIMITS } from '@dwindle/schemas';
-import { createBodyReader, createHttpClient } from './http.js';
+import { LIMITS, validateCoachReply } from '@dwindle/schemas';
+import { createHttpClient, readBody } from './http.js';
 
 // Longer than the server's timeout for its model, so that the server's 503 arrives first.
 const COACH_TIMEOUT_MS = 30_000;
-
-const readReply = createBodyReader(coachReplySchema);
 
 /** Both calls reject on a timeout, a network failure, an error status or an invalid body. */
 export function createCoachClient(baseUrl, { timeoutMs = COACH_TIMEOUT_MS } = {}) {
@@ -21,7 +19,7 @@ export function createCoachClient(baseUrl, { timeoutMs = COACH_TIMEOUT_MS } = {}
         history: recentHistory,
         text,
       });
-      return readReply(response);
+      return readBody(response, validateCoachReply);
     },
 
     async reportReply(text) {

@@ -1,4 +1,3 @@
-import { createValidator } from '@dwindle/schemas';
 import axios from 'axios';
 
 /** Creates an axios instance. Without `baseUrl`, every request rejects before it is sent. */
@@ -14,16 +13,13 @@ export function createHttpClient(baseUrl, timeoutMs) {
 }
 
 /**
- * Returns a function that gives a response's body, and throws unless it matches `schema`.
+ * Returns the body of `response`, and throws unless the Ajv function `validate` accepts it.
  * The status is not enough: a captive portal answers 200 with its login page.
  */
-export function createBodyReader(schema) {
-  const findError = createValidator(schema);
-  return function readBody(response) {
-    const error = findError(response.data);
-    if (error) {
-      throw new Error(`Invalid API response: body${error.instancePath} ${error.message}.`);
-    }
-    return response.data;
-  };
+export function readBody(response, validate) {
+  if (!validate(response.data)) {
+    const [error] = validate.errors;
+    throw new Error(`Invalid API response: body${error.instancePath} ${error.message}.`);
+  }
+  return response.data;
 }

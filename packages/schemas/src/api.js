@@ -1,3 +1,2 @@
 export * from './catalogApi.js';
 export * from './coachApi.js';
-export * from './validator.js';
