@@ -10,7 +10,7 @@ export { getMarketName, getMarketOfRegion, listMarkets, listNearbyMarkets } from
 export { listPopularDrinks } from './popular.js';
 export { listIndexTerms } from './search/canIndex.js';
 export { createDrinkIndex, listNewCans, rankDrinks, searchIndexes } from './search/drinkIndex.js';
-export { listQueryTerms, SIZE_TOLERANCE } from './search/matching.js';
+export { listTokenTerms, SIZE_TOLERANCE } from './search/matching.js';
 export { parseQuery, parseSizeMl } from './search/query.js';
 export { findCanWithoutCaffeine, seedDrinks } from './seed.js';
 export { foldText } from './text.js';

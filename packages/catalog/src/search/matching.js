@@ -1,4 +1,3 @@
-import { parseQuery } from './query.js';
 import { listSynonyms } from './vocabulary.js';
 
 /** How well a can matches one query token. Lower is better. */
@@ -21,11 +20,6 @@ function listSpans(tokens) {
   return [...singles, ...pairs].filter(({ tokenIndexes }) =>
     tokenIndexes.every(index => tokens[index].type !== 'size')
   );
-}
-
-/** Returns the folded terms that `query` is looked up by, synonyms included. */
-export function listQueryTerms(query) {
-  return listSpans(parseQuery(query).tokens).flatMap(({ text }) => [text, ...listSynonyms(text)]);
 }
 
 function getMaxEditDistance({ text, tokenIndexes }) {
@@ -57,6 +51,21 @@ function listLookups(span, allowsTypos) {
       options: { prefix: true },
     })),
   ];
+}
+
+/** Lists, for each of `tokens`, the terms that can match it. The server's SQL query uses them. */
+export function listTokenTerms(tokens, { allowsTypos }) {
+  const spans = listSpans(tokens);
+  return tokens.map((_token, index) =>
+    spans
+      .filter(({ tokenIndexes }) => tokenIndexes.includes(index))
+      .flatMap(span => listLookups(span, allowsTypos))
+      .map(({ text, options }) => ({
+        text,
+        isPrefix: Boolean(options.prefix),
+        isFuzzy: Boolean(options.fuzzy),
+      }))
+  );
 }
 
 /**
