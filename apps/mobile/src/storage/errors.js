@@ -4,7 +4,7 @@
  * - 'corrupt': data does not parse or does not match its schema
  * - 'newer': data has a format version above FORMAT_VERSION
  * - 'oversized': a storage value or a backup file exceeds its size limit
- * - 'empty', 'foreign', 'truncated': a file is not a complete backup
+ * - 'empty', 'csv', 'foreign', 'truncated': a file is not a complete backup
  */
 export class StorageError extends Error {
   constructor(code, message, options) {

@@ -1,2 +1,6 @@
+export { createBackup, restoreBackup } from './backup';
+export { MAX_BACKUP_BYTES, parseBackup } from './backupFile';
+export { serializeLogsCsv } from './csv';
 export { createEmptyRecords } from './records';
+export { salvageRecords } from './salvage';
 export { createStore } from './store';

@@ -1,20 +1,5 @@
-import { StorageError } from './errors';
-
-/** `MIGRATIONS[n - 1]` converts records of format n to format n + 1. Append only. */
-const MIGRATIONS = [];
-
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
-
-export function assertSupportedVersion(version) {
-  if (!Number.isInteger(version) || version < 1) {
-    throw new StorageError('corrupt', `version must be a positive integer, received ${version}`);
-  }
-  if (version > FORMAT_VERSION) {
-    throw new StorageError('newer', `version ${version} is above FORMAT_VERSION ${FORMAT_VERSION}`);
-  }
-}
-
-/** Converts stored or exported `records` from format `version` to FORMAT_VERSION. */
-export function migrateRecords(records, version) {
-  return MIGRATIONS.slice(version - 1).reduce((current, migrate) => migrate(current), records);
-}
+/**
+ * `MIGRATIONS[n - 1]` is a pure function from the flat records of format n to those of format
+ * n + 1. Appending one raises FORMAT_VERSION. A released migration is never edited or removed.
+ */
+export const MIGRATIONS = [];

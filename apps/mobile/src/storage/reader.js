@@ -5,8 +5,8 @@ import {
   parseRecordKeys,
   POINTER_KEY,
 } from './keys';
-import { assertSupportedVersion } from './migrations';
 import { parseEntry, parseJsonOrNull } from './serialization';
+import { assertSupportedVersion } from './versions';
 
 /**
  * Reads the generation that the pointer names, as `{ version, generation, profile, months }`,

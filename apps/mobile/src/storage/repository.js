@@ -1,10 +1,10 @@
 import { getMonthKey, getProfileKey, parseRecordKeys, POINTER_KEY } from './keys';
-import { FORMAT_VERSION, migrateRecords } from './migrations';
 import { createDataset, joinPartitions } from './partitions';
 import { readCurrentGeneration } from './reader';
 import { createEmptyEvents, createEmptyRecords, pickProfile } from './records';
 import { serializeEntry } from './serialization';
 import { assertValidEvents, assertValidProfile, assertValidRecords } from './validation';
+import { FORMAT_VERSION, migrateRecords } from './versions';
 
 const FIRST_GENERATION = 1;
 

@@ -4,15 +4,16 @@ import { StorageError } from './errors';
 const MAX_VALUE_BYTES = 1_900_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
-function isOversized(text) {
-  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return false;
-  return new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
+/** Returns whether `text` exceeds `maxBytes` in UTF-8. */
+export function isLargerThan(text, maxBytes) {
+  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= maxBytes) return false;
+  return new TextEncoder().encode(text).length > maxBytes;
 }
 
 /** Returns the `[key, text]` pair that stores `value`. Throws if it could not be read back. */
 export function serializeEntry(key, value) {
   const text = JSON.stringify(value);
-  if (isOversized(text)) {
+  if (isLargerThan(text, MAX_VALUE_BYTES)) {
     throw new StorageError('oversized', `The value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
   }
   return [key, text];

@@ -1,7 +1,7 @@
 import { validateEvents, validateProfile } from '@dwindle/schemas';
 
 import { StorageError } from './errors';
-import { mapCollections, pickProfile } from './records';
+import { EVENT_COLLECTIONS, mapCollections } from './records';
 
 function assertValid(validate, value) {
   if (validate(value)) return;
@@ -18,6 +18,7 @@ export function assertValidEvents(events) {
 }
 
 export function assertValidRecords(records) {
-  assertValidProfile(pickProfile(records));
+  const entries = Object.entries(records).filter(([field]) => !EVENT_COLLECTIONS.includes(field));
+  assertValidProfile(Object.fromEntries(entries));
   assertValidEvents(mapCollections(collection => records[collection]));
 }
