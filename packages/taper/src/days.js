@@ -1,60 +1,34 @@
-// A day is a 'YYYY-MM-DD' string with no time zone. The conversions use integer arithmetic because
-// they run once per log, and Date objects are slow on Hermes.
+// A day is a 'YYYY-MM-DD' string with no time zone.
 
 export const DAYS_PER_WEEK = 7;
 export const DAYS_PER_YEAR = 365;
 
-const EPOCH_YEAR = 1970;
+const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY_INDEX = 3;
-const MEAN_DAYS_PER_YEAR = 365.2425;
-const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
-const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 
-function isLeapYear(year) {
-  return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
-}
-
-function countLeapYearsThrough(year) {
-  return Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
-}
-
-const LEAP_YEARS_BEFORE_EPOCH = countLeapYearsThrough(EPOCH_YEAR);
-
-function getMonthStartEpochDay(year, month) {
-  const leapDayCount = countLeapYearsThrough(year - 1) + (month > 2 && isLeapYear(year) ? 1 : 0);
-  const commonDayCount = (year - EPOCH_YEAR) * DAYS_PER_YEAR + DAYS_BEFORE_MONTH[month - 1];
-  return commonDayCount + leapDayCount - LEAP_YEARS_BEFORE_EPOCH;
-}
-
-function parseTwoDigits(text, offset) {
-  const tens = text.charCodeAt(offset) - ZERO_CHAR_CODE;
-  const ones = text.charCodeAt(offset + 1) - ZERO_CHAR_CODE;
-  return tens * 10 + ones;
-}
-
-export function formatTwoDigits(value) {
-  return value < 10 ? `0${value}` : String(value);
-}
-
-/** Formats a calendar date as a day; `month` is 1 for January. */
-export function formatIsoDay(year, month, dayOfMonth) {
-  return `${year}-${formatTwoDigits(month)}-${formatTwoDigits(dayOfMonth)}`;
-}
+// The conversions run for every log after every change, and dates are slow on Hermes, so they are
+// memoized. Each cache has one entry per distinct day.
+const epochDaysByDay = new Map();
+const daysByEpochDay = new Map();
 
 /** Returns the number of days from 1970-01-01 to `day`. */
 export function parseEpochDay(day) {
-  const year = parseTwoDigits(day, 0) * 100 + parseTwoDigits(day, 2);
-  return getMonthStartEpochDay(year, parseTwoDigits(day, 5)) + parseTwoDigits(day, 8) - 1;
+  let epochDay = epochDaysByDay.get(day);
+  if (epochDay === undefined) {
+    epochDay = Date.parse(day) / MS_PER_DAY;
+    epochDaysByDay.set(day, epochDay);
+  }
+  return epochDay;
 }
 
 /** The inverse of `parseEpochDay`. */
 export function formatEpochDay(epochDay) {
-  // Starts from an upper bound and decrements until the month begins on or before `epochDay`.
-  let year = EPOCH_YEAR + Math.floor(epochDay / MEAN_DAYS_PER_YEAR) + 1;
-  while (getMonthStartEpochDay(year, 1) > epochDay) year--;
-  let month = 12;
-  while (getMonthStartEpochDay(year, month) > epochDay) month--;
-  return formatIsoDay(year, month, epochDay - getMonthStartEpochDay(year, month) + 1);
+  let day = daysByEpochDay.get(epochDay);
+  if (day === undefined) {
+    [day] = new Date(epochDay * MS_PER_DAY).toISOString().split('T');
+    daysByEpochDay.set(epochDay, day);
+  }
+  return day;
 }
 
 export function addDays(day, count) {

@@ -1,20 +1,20 @@
-import {
-  addDays,
-  clampDayToPlan,
-  countDaysBetween,
-  formatIsoDay,
-  formatTwoDigits,
-} from './days.js';
+import { addDays, clampDayToPlan, countDaysBetween } from './days.js';
 
 const MAX_BACKDATE_DAYS = 7;
 
+function formatTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
 /** Returns `{ at, day, time }` for `date` on the device's clock. */
 export function createMoment(date, dayStartHour = 0) {
-  const calendarDay = formatIsoDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
+  const calendarDay = [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map(formatTwoDigits)
+    .join('-');
   return {
     at: date.toISOString(),
     day: date.getHours() < dayStartHour ? addDays(calendarDay, -1) : calendarDay,
-    time: `${formatTwoDigits(date.getHours())}:${formatTwoDigits(date.getMinutes())}`,
+    time: [date.getHours(), date.getMinutes()].map(formatTwoDigits).join(':'),
   };
 }
 
