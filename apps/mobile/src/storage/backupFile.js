@@ -10,9 +10,9 @@ import { assertSupportedVersion, FORMAT_VERSION, migrateRecords } from './versio
 export const MAX_BACKUP_BYTES = 50_000_000;
 
 const BACKUP_FORMAT = 'dwindle-backup';
-// `format` is serialized first, so that the start of a file identifies it when the rest is lost.
+// `format` is serialized first and `exportedAt` last, which identifies a truncated file.
 const BACKUP_START_PATTERN = new RegExp(`^\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
-const BACKUP_END_PATTERN = /"exportedAt"\s*:\s*"[^"]*"\s*\}/;
+const BACKUP_END_PATTERN = /"exportedAt"[^}]*\}/;
 const NON_BASE64_PATTERN = /[^A-Za-z0-9+/=]/;
 
 /**

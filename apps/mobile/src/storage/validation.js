@@ -6,7 +6,8 @@ import { EVENT_COLLECTIONS, mapCollections } from './records';
 function assertValid(validate, value) {
   if (validate(value)) return;
   const [{ instancePath, message, params }] = validate.errors;
-  throw new StorageError('corrupt', `records${instancePath} ${message}: ${JSON.stringify(params)}`);
+  const path = `records${instancePath}`;
+  throw new StorageError('corrupt', `${path} ${message}: ${JSON.stringify(params)}`, { path });
 }
 
 export function assertValidProfile(profile) {

@@ -5,7 +5,10 @@ export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 export function assertSupportedVersion(version) {
   if (!Number.isInteger(version) || version < 1) {
-    throw new StorageError('corrupt', `version must be a positive integer, received ${version}`);
+    throw new StorageError(
+      'corrupt',
+      `version ${JSON.stringify(version)} is not a positive integer`
+    );
   }
   if (version > FORMAT_VERSION) {
     throw new StorageError('newer', `version ${version} is above FORMAT_VERSION ${FORMAT_VERSION}`);
