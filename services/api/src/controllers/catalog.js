@@ -1,0 +1,43 @@
+import { getMarketOfRegion, normalizeBarcode, parseQuery, rankDrinks } from '@dwindle/catalog';
+import { findApproximateCandidates, findExactCandidates } from '../db/candidates.js';
+import { findDrinkByBarcode } from '../db/drinks.js';
+import { HttpError } from '../errors.js';
+
+const CACHE_CONTROL = 'public, max-age=3600';
+
+async function findDrinks(database, query, market) {
+  const barcode = normalizeBarcode(query);
+  if (barcode) {
+    const drink = await findDrinkByBarcode(database, barcode);
+    return drink ? [drink] : [];
+  }
+  const { tokens } = parseQuery(query);
+  if (tokens.length === 0) {
+    return [];
+  }
+  const drinks = rankDrinks(await findExactCandidates(database, tokens, market), query, market);
+  if (drinks.length > 0) {
+    return drinks;
+  }
+  return rankDrinks(await findApproximateCandidates(database, tokens, market), query, market);
+}
+
+export async function searchDrinks(request, reply) {
+  const market = getMarketOfRegion(request.query.market);
+  const drinks = await findDrinks(request.server.database, request.query.q, market);
+  reply.header('cache-control', CACHE_CONTROL);
+  return drinks;
+}
+
+export async function getDrinkByBarcode(request, reply) {
+  const barcode = normalizeBarcode(request.params.code);
+  if (!barcode) {
+    throw new HttpError(400, 'params/code must have 8, 12 or 13 digits');
+  }
+  const drink = await findDrinkByBarcode(request.server.database, barcode);
+  if (!drink) {
+    throw new HttpError(404, 'Unknown barcode.');
+  }
+  reply.header('cache-control', CACHE_CONTROL);
+  return drink;
+}

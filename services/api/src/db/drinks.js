@@ -1,0 +1,69 @@
+import { foldText, getSearchText } from '@dwindle/catalog';
+import { runQuery } from './connection.js';
+import { createTsvector } from './lexemes.js';
+
+export const DRINK_COLUMNS = `
+  id, barcode, brand, name, size_ml as "sizeMl", caffeine_mg as "caffeineMg", market,
+  caffeine_basis as "caffeineBasis"`;
+
+function createRow(drink, source) {
+  return {
+    id: drink.id,
+    barcode: drink.barcode,
+    brand: drink.brand,
+    name: drink.name,
+    size_ml: drink.sizeMl,
+    caffeine_mg: drink.caffeineMg,
+    market: drink.market,
+    caffeine_basis: drink.caffeineBasis,
+    source,
+    terms: createTsvector(drink),
+  };
+}
+
+/** Adds the words that a typo can be corrected to: each title word, and each brand, joined. */
+async function insertSearchWords(transaction, drinks) {
+  const words = drinks.flatMap(drink => [
+    ...getSearchText(drink).split(' '),
+    foldText(drink.brand).replaceAll(' ', ''),
+  ]);
+  await transaction.raw(
+    'insert into search_words select unnest(?::text[]) on conflict do nothing',
+    [[...new Set(words)]]
+  );
+}
+
+function createUpsert(transaction, drinks, source) {
+  const rows = drinks.map(drink => createRow(drink, source));
+  return transaction('drinks').insert(rows).onConflict('id').merge();
+}
+
+/** Makes `drinks` the seed rows. A seed row replaces an imported row with the same barcode. */
+export async function replaceSeedDrinks(database, drinks) {
+  const ids = drinks.map(drink => drink.id);
+  await database.transaction(async transaction => {
+    await transaction('drinks').where({ source: 'seed' }).whereNotIn('id', ids).delete();
+    await insertSearchWords(transaction, drinks);
+    await createUpsert(transaction, drinks, 'seed');
+  });
+}
+
+/** Writes `drinks`, whose ids are distinct, except over seed rows. Returns the written count. */
+export async function upsertImportedDrinks(database, drinks) {
+  return database.transaction(async transaction => {
+    await insertSearchWords(transaction, drinks);
+    const upsert = createUpsert(transaction, drinks, 'import');
+    const { rowCount } = await upsert.where('drinks.source', 'import');
+    return rowCount;
+  });
+}
+
+export async function findDrinkByBarcode(database, barcode) {
+  // The name makes pg prepare the statement once for each connection.
+  const { rows } = await runQuery(
+    database
+      .raw(`select ${DRINK_COLUMNS} from drinks where barcode = ?`, [barcode])
+      .options({ name: 'find_drink_by_barcode' })
+  );
+  return rows[0] ?? null;
+}
