@@ -61,6 +61,7 @@ export default defineConfig([
     '**/dist/',
     '**/.expo/',
     'test-results/',
+    'packages/schemas/generated/',
     'apps/mobile/{ios,android}/',
     'apps/mobile/dev/{ios,android}/',
   ]),
