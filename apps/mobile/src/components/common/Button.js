@@ -1,0 +1,61 @@
+import { ActivityIndicator } from 'react-native';
+
+import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { corners, getToneColor, sizes, spacing } from '../../styles';
+import { ActionGradient } from './ActionGradient';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useSurfaceStyle } from './Surface';
+import { Touchable } from './Touchable';
+
+const TONE_BY_VARIANT = {
+  primary: 'onAction',
+  secondary: 'ink',
+  inverse: 'onInk',
+  danger: 'red',
+  plain: 'link',
+};
+
+/** Without a `label` the button is square, and needs an `aria-label`. */
+export function Button({ label, icon, variant = 'primary', isLoading, style, ...touchableProps }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const surfaceStyle = useSurfaceStyle();
+  const tone = TONE_BY_VARIANT[variant];
+
+  return (
+    <Touchable
+      aria-busy={isLoading}
+      style={[styles.button, variant === 'secondary' ? surfaceStyle : styles[variant], style]}
+      {...touchableProps}
+    >
+      {variant === 'primary' && <ActionGradient />}
+      {isLoading && <ActivityIndicator color={getToneColor(colors, tone)} aria-hidden />}
+      {icon && !isLoading && <Icon name={icon} tone={tone} size={label ? 20 : 26} />}
+      {label && (
+        <AppText variant="bodyStrong" tone={tone} align="center" style={styles.label}>
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  button: {
+    ...corners.control,
+    minHeight: sizes.control,
+    minWidth: 60,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+  primary: { overflow: 'hidden' },
+  inverse: { backgroundColor: colors.ink },
+  danger: { backgroundColor: colors.red.tint },
+  plain: { minHeight: sizes.touchTarget },
+}));

@@ -1,0 +1,11 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../context/ThemeContext';
+
+export function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createStylesHook(colors => ({
+  divider: { height: 1, backgroundColor: colors.line },
+}));

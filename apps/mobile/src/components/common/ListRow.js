@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../styles';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+/**
+ * A row of a `ListCard`. With `onPress` it is a button with a chevron. `trailing` replaces the
+ * chevron and sits outside the button, so it can be a control of its own.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  ...accessibilityProps
+}) {
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Row>
+      <Container onPress={onPress} style={styles.content} accessible {...accessibilityProps}>
+        {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+        <Column fill>
+          <AppText variant="bodyStrong" tone={tone}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="small" tone="softInk">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {value ? (
+          <AppText tone="softInk" align="right" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
+        {onPress && trailing === undefined && <Icon name="chevron-forward" size={18} />}
+      </Container>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: sizes.control,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles';
+
+/** A horizontal group. `gap` is a key of `spacing`; `align` and `justify` are flexbox values. */
+export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style, ...viewProps }) {
+  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  return <View style={[styles.row, wrap && styles.wrap, layout, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,64 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../context/ThemeContext';
+import { contentColumn, spacing } from '../../styles';
+
+/** The `contentContainerStyle` for a list inside a `Screen` with `isScrollable={false}`. */
+export const screenContentStyle = {
+  ...contentColumn,
+  paddingHorizontal: spacing.lg,
+  paddingTop: spacing.xs,
+  paddingBottom: spacing.xxl,
+};
+
+/**
+ * The frame of every screen: backdrop, safe areas, keyboard avoidance, and a fixed `header` and
+ * `footer` around scrolling content. On a tab (`isTab`) the tab bar covers the bottom inset.
+ */
+export function Screen({ header, footer, isTab = false, isScrollable = true, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const safeArea = {
+    paddingTop: insets.top + spacing.sm,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: bottomInset,
+  };
+
+  return (
+    <LinearGradient colors={colors.backdrop} style={[styles.fill, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header && <View style={styles.header}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    ...contentColumn,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    gap: spacing.md,
+  },
+  content: { ...screenContentStyle, flexGrow: 1, gap: spacing.md },
+  footer: {
+    ...contentColumn,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+/** A large number between minus and plus buttons. `unit` is its caption, such as 'cans a day'. */
+export function Stepper({ value, min, max, step, unit, onChange }) {
+  const { formatNumber } = useFormat();
+  return (
+    <Row>
+      <IconButton
+        icon="remove"
+        label="Fewer"
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+        style={styles.button}
+      />
+      <Column fill align="center" accessible aria-live="polite">
+        <AppText variant="display">{formatNumber(value)}</AppText>
+        <AppText tone="softInk" align="center">
+          {unit}
+        </AppText>
+      </Column>
+      <IconButton
+        icon="add"
+        label="More"
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: 56, height: 56 },
+});
