@@ -1,0 +1,31 @@
+import { DAYS_PER_WEEK } from '@dwindle/taper';
+
+import { createStoredDrink } from './storedDrink';
+
+const DEFAULT_DAILY_LIMIT_MG = 400;
+
+/** Returns the plan for the answers given in Onboarding. */
+export function createPlan({ id, startDate, answers }) {
+  const { cansPerDay, drink, pricePerCan, currency, goalType, targetPerWeek, paceFactor } = answers;
+  return {
+    id,
+    baselinePerWeek: cansPerDay * DAYS_PER_WEEK,
+    goalType,
+    targetPerWeek: goalType === 'stop' ? 0 : targetPerWeek,
+    paceFactor,
+    startDate,
+    currency,
+    pricePerCan,
+    dailyLimitMg: DEFAULT_DAILY_LIMIT_MG,
+    usualDrinkId: drink.id,
+    prices: [],
+    schedules: [],
+  };
+}
+
+/** Returns `records` with the first plan, and its usual drink as a favourite. */
+export function addFirstPlan(records, input) {
+  const usualDrink = createStoredDrink({ ...input.answers.drink, favorite: true });
+  const otherDrinks = records.drinks.filter(drink => drink.id !== usualDrink.id);
+  return { ...records, plan: createPlan(input), drinks: [usualDrink, ...otherDrinks] };
+}
