@@ -1,0 +1,3 @@
+export function MarketSheet() {
+  return null;
+}

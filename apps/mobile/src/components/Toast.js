@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '../context/ThemeContext';
+import { useToast } from '../context/ToastContext';
+import { useEasedValue } from '../hooks/useEasedValue';
+import { contentColumn, corners, durationsMs, sizes, spacing } from '../styles';
+import { AppText, Icon, TextLink } from './common';
+
+/** Shows `toast` above the tab bar or footer, or at the top when a sheet covers those. */
+export function Toast({ toast, isAtTop }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { hideToast } = useToast();
+  const opacity = useEasedValue(1, { from: 0, durationMs: durationsMs.fast });
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  const position = isAtTop
+    ? { top: insets.top + spacing.xs }
+    : { bottom: insets.bottom + sizes.tabBar + spacing.md };
+  const undoAction = toast.onUndo && { label: 'Undo', onPress: toast.onUndo };
+
+  function runAction(action) {
+    hideToast();
+    return action.onPress();
+  }
+
+  return (
+    <View style={[styles.container, position]}>
+      <Animated.View role={toast.isError ? 'alert' : 'status'} style={[styles.toast, fadeStyle]}>
+        {toast.isError && <Icon name="alert-circle" tone="onInk" />}
+        <AppText variant="label" tone="onInk" style={styles.message}>
+          {toast.message}
+        </AppText>
+        {[toast.action, undoAction].filter(Boolean).map(action => (
+          <TextLink
+            key={action.label}
+            label={action.label}
+            variant="bodyStrong"
+            tone="onInk"
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...contentColumn,
+    ...corners.control,
+    maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    backgroundColor: colors.ink,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,56 @@
+import { getDaySummary, getLimitLevel, getWeekOf, isOverQuota } from '@dwindle/taper';
+
+import { useFormat } from '../../hooks/useFormat';
+import { BedtimeNote } from '../BedtimeNote';
+import { AppText, Column, Row } from '../common';
+import { useLogPreview } from './useLogPreview';
+
+function Total({ label, value, limit, warning }) {
+  return (
+    <Column fill accessible>
+      <AppText variant="caption" tone="softInk">
+        {label} becomes
+      </AppText>
+      <AppText variant="subheading">
+        {value}{' '}
+        <AppText variant="label" tone="softInk">
+          of {limit}
+        </AppText>
+      </AppText>
+      {warning && (
+        <AppText variant="captionStrong" tone="red">
+          {warning}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+/** Shows what saving `log` would do to its day, its week and bedtime. */
+export function LogImpact({ log }) {
+  const { formatCans, formatMg, formatNumber, formatRelativeDay } = useFormat();
+  const { drinkLogs, progress } = useLogPreview(log);
+  const { dailyLimitMg } = progress.plan;
+  const { caffeineMg } = getDaySummary(progress, log.day);
+  const week = getWeekOf(progress, log.day);
+
+  return (
+    <>
+      <Row align="flex-start">
+        <Total
+          label={formatRelativeDay(log.day)}
+          value={formatMg(caffeineMg)}
+          limit={formatNumber(dailyLimitMg)}
+          warning={getLimitLevel(caffeineMg, dailyLimitMg) === 'red' && 'Over your limit'}
+        />
+        <Total
+          label={week === progress.currentWeek ? 'This week' : `Week ${week.index}`}
+          value={formatNumber(week.used)}
+          limit={formatCans(week.quota)}
+          warning={isOverQuota(week) && 'Over budget'}
+        />
+      </Row>
+      {log.day === progress.today && <BedtimeNote drinkLogs={drinkLogs} />}
+    </>
+  );
+}
