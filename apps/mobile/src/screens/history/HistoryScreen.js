@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { FlatList } from 'react-native';
+
+import { EmptyState, Screen, screenContentStyle, ScreenHeader } from '../../components/common';
+import { useRecords } from '../../context/StoreContext';
+import { HistoryEntry } from './HistoryEntry';
+import { listHistoryEntries } from './listHistoryEntries';
+
+function renderEntry({ item }) {
+  return <HistoryEntry entry={item} />;
+}
+
+export function HistoryScreen({ navigation }) {
+  const drinkLogs = useRecords('drinkLogs');
+  const estimates = useRecords('estimates');
+  const entries = useMemo(() => listHistoryEntries(drinkLogs, estimates), [drinkLogs, estimates]);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title="History" onBack={navigation.goBack} />}
+    >
+      <FlatList
+        data={entries}
+        renderItem={renderEntry}
+        initialNumToRender={3}
+        maxToRenderPerBatch={4}
+        windowSize={7}
+        contentContainerStyle={screenContentStyle}
+        ListEmptyComponent={
+          <EmptyState
+            icon="time-outline"
+            title="No drinks logged yet"
+            message="Every can you log lands here, where you can change or delete it."
+          />
+        }
+      />
+    </Screen>
+  );
+}

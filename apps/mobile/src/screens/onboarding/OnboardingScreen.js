@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useBackButton } from '../../hooks/useBackButton';
+import { DrinkStep } from './DrinkStep';
+import { GoalStep } from './GoalStep';
+import { IntakeStep } from './IntakeStep';
+import { PaceStep } from './PaceStep';
+import { PreviewStep } from './PreviewStep';
+import { PriceStep } from './PriceStep';
+
+const STEPS = [IntakeStep, DrinkStep, PriceStep, GoalStep, PaceStep, PreviewStep];
+
+const DEFAULT_ANSWERS = {
+  cansPerDay: 2,
+  drink: null,
+  // The last drink found by search, scan or typing. It stays listed when another is selected.
+  pickedDrink: null,
+  priceText: '',
+  pricePerCan: 0,
+  goalType: 'stop',
+  targetPerWeek: 3,
+  paceFactor: 0.2,
+};
+
+export function OnboardingScreen() {
+  const { locale } = useServices();
+  const isFocused = useIsFocused();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [answers, setAnswers] = useState({ ...DEFAULT_ANSWERS, currency: locale.currencyCode });
+
+  const step = {
+    index: stepIndex,
+    goBack: () => setStepIndex(stepIndex - 1),
+    goForward: () => setStepIndex(stepIndex + 1),
+  };
+  useBackButton(step.goBack, isFocused && stepIndex > 0);
+
+  const StepComponent = STEPS[stepIndex];
+  return (
+    <StepComponent
+      step={step}
+      answers={answers}
+      onChange={changes => setAnswers(previous => ({ ...previous, ...changes }))}
+    />
+  );
+}

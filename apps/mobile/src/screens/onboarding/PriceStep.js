@@ -1,0 +1,69 @@
+import { getDrinkTitle } from '@dwindle/catalog';
+import { LIMITS } from '@dwindle/schemas';
+import { DAYS_PER_WEEK, DAYS_PER_YEAR } from '@dwindle/taper';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { FormField, ListCard, ListRow, StatTile, StatTileRow } from '../../components/common';
+import { CurrencySheet } from '../../components/CurrencySheet';
+import { useSheets } from '../../context/SheetContext';
+import { useAmountRules } from '../../hooks/useAmountRules';
+import { StepScreen } from './StepScreen';
+import { useMoneyFormat } from './useMoneyFormat';
+
+const EXAMPLE_PRICE = 1.49;
+
+export function PriceStep({ step, answers, onChange }) {
+  const { openSheet } = useSheets();
+  const { formatMoney, formatWholeMoney } = useMoneyFormat(answers.currency);
+  const { parseText, validateText } = useAmountRules(LIMITS.pricePerCan, EXAMPLE_PRICE);
+  const { control, handleSubmit } = useForm({ defaultValues: { priceText: answers.priceText } });
+  const priceText = useWatch({ control, name: 'priceText' });
+
+  const isValid = validateText(priceText) === true;
+  const pricePerCan = parseText(priceText);
+  const dailyCost = pricePerCan * answers.cansPerDay;
+
+  const submitPrice = handleSubmit(() => {
+    onChange({ priceText, pricePerCan });
+    step.goForward();
+  });
+
+  function goBack() {
+    onChange({ priceText });
+    step.goBack();
+  }
+
+  async function chooseCurrency() {
+    const currency = await openSheet(CurrencySheet, { currency: answers.currency });
+    if (currency) onChange({ currency });
+  }
+
+  return (
+    <StepScreen
+      step={{ ...step, goBack }}
+      title="What does a can cost?"
+      subtitle={`Roughly what you pay for ${getDrinkTitle(answers.drink)}. Each can you skip saves that much.`}
+      buttonProps={{ onPress: submitPrice }}
+    >
+      <FormField
+        control={control}
+        name="priceText"
+        validate={validateText}
+        label="Price per can"
+        hint={isValid && `${formatMoney(pricePerCan)} a can`}
+        inputMode="decimal"
+        autoFocus
+        onSubmitEditing={submitPrice}
+      />
+      <ListCard>
+        <ListRow title="Currency" value={answers.currency} onPress={chooseCurrency} />
+      </ListCard>
+      {isValid && (
+        <StatTileRow>
+          <StatTile value={formatMoney(dailyCost * DAYS_PER_WEEK)} label="a week now" />
+          <StatTile value={formatWholeMoney(dailyCost * DAYS_PER_YEAR)} label="a year now" />
+        </StatTileRow>
+      )}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function SavingsScreen() {
+  return null;
+}

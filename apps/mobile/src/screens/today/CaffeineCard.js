@@ -1,0 +1,41 @@
+import { getDaySummary, getLimitLevel } from '@dwindle/taper';
+
+import { BedtimeNote } from '../../components/BedtimeNote';
+import { AppText, Card, Column, ProgressBar, Row, StatusPill } from '../../components/common';
+import { useRecords } from '../../context/StoreContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useFormat } from '../../hooks/useFormat';
+import { useProgress } from '../../hooks/useProgress';
+import { LIMIT_LEVEL_LABELS } from '../../utils/limitLevels';
+
+export function CaffeineCard() {
+  const { colors } = useTheme();
+  const { formatMg } = useFormat();
+  const drinkLogs = useRecords('drinkLogs');
+  const progress = useProgress();
+  const { dailyLimitMg } = progress.plan;
+  const { caffeineMg } = getDaySummary(progress, progress.today);
+  const level = getLimitLevel(caffeineMg, dailyLimitMg);
+
+  return (
+    <Card gap="sm">
+      <Row>
+        <Column fill>
+          <AppText variant="subheading">
+            {formatMg(caffeineMg)}{' '}
+            <AppText variant="small" tone="softInk">
+              of {formatMg(dailyLimitMg)} today
+            </AppText>
+          </AppText>
+        </Column>
+        <StatusPill label={LIMIT_LEVEL_LABELS[level]} tone={level} />
+      </Row>
+      <ProgressBar
+        label="Caffeine today"
+        fraction={caffeineMg / dailyLimitMg}
+        color={colors[level].fill}
+      />
+      <BedtimeNote drinkLogs={drinkLogs} />
+    </Card>
+  );
+}

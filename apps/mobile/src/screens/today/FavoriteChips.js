@@ -1,0 +1,54 @@
+import { getDrinkTitle } from '@dwindle/catalog';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CanIcon } from '../../components/CanIcon';
+import { Chip, Note } from '../../components/common';
+import { useDrinkLogging } from '../../components/logging/useDrinkLogging';
+import { useFavoriteDrinks } from '../../hooks/useDrinks';
+import { spacing } from '../../styles';
+
+/** Adds the size when another favourite has the same title. */
+function getChipLabel(drink, favorites) {
+  const title = getDrinkTitle(drink);
+  const isAmbiguous = favorites.some(other => other !== drink && getDrinkTitle(other) === title);
+  return isAmbiguous ? `${title} ${drink.sizeMl}` : title;
+}
+
+export function FavoriteChips() {
+  const favorites = useFavoriteDrinks();
+  const { logOneCan } = useDrinkLogging();
+
+  if (favorites.length === 0) {
+    return <Note icon="star-outline">Star a drink to log it from here in one tap.</Note>;
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {favorites.map(drink => {
+        const label = getChipLabel(drink, favorites);
+        return (
+          <Chip
+            key={drink.id}
+            label={label}
+            aria-label={`Log one ${label}`}
+            leading={<CanIcon drink={drink} height={24} />}
+            onPress={() => logOneCan(drink)}
+            style={styles.chip}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Extends over the gutters and gaps, so that chips and their shadows are not clipped there.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  chip: { maxWidth: 240 },
+});

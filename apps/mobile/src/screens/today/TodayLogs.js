@@ -1,0 +1,39 @@
+import { compareByTime } from '@dwindle/taper';
+import { useNavigation } from '@react-navigation/native';
+
+import { ListCard, ListRow, SectionHeader } from '../../components/common';
+import { LogRow } from '../../components/logging/LogRow';
+import { useRecords } from '../../context/StoreContext';
+import { useProgress } from '../../hooks/useProgress';
+
+export function TodayLogs() {
+  const navigation = useNavigation();
+  const { today, slipLogIds } = useProgress();
+  // After a flight west, a log can be dated after today.
+  const logs = useRecords('drinkLogs')
+    .filter(log => log.day >= today)
+    .sort(compareByTime)
+    .reverse();
+
+  return (
+    <>
+      <SectionHeader
+        title="Logged today"
+        linkLabel="History"
+        onLinkPress={() => navigation.navigate('History')}
+      />
+      <ListCard>
+        {logs.map(log => (
+          <LogRow key={log.id} log={log} isSlip={slipLogIds.has(log.id)} />
+        ))}
+        {logs.length === 0 && (
+          <ListRow
+            icon="sunny-outline"
+            title="Nothing so far"
+            subtitle="If you have one, it shows up here."
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
