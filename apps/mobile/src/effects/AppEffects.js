@@ -1,0 +1,24 @@
+import { AbsenceTracker } from './AbsenceTracker';
+import { BadgeAwarder } from './BadgeAwarder';
+import { DeepLinkHandler } from './DeepLinkHandler';
+import { GoalCompleter } from './GoalCompleter';
+import { ReminderScheduler } from './ReminderScheduler';
+import { SnapshotPublisher } from './SnapshotPublisher';
+import { SubscriptionSync } from './SubscriptionSync';
+import { WatchInbox } from './WatchInbox';
+
+/** Work that belongs to no screen. Mounted while the store is ready, with or without a plan. */
+export function AppEffects() {
+  return (
+    <>
+      <DeepLinkHandler />
+      <SubscriptionSync />
+      <AbsenceTracker />
+      <WatchInbox />
+      <BadgeAwarder />
+      <GoalCompleter />
+      <ReminderScheduler />
+      <SnapshotPublisher />
+    </>
+  );
+}

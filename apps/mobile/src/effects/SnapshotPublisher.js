@@ -1,0 +1,3 @@
+export function SnapshotPublisher() {
+  return null;
+}
