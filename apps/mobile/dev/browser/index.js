@@ -1,0 +1,36 @@
+import { readLocale } from '../../src/services/locale';
+import { createBillingStandIn } from '../standIns/billing';
+import {
+  createHapticsStandIn,
+  createLinksStandIn,
+  createNetworkStandIn,
+  createSystemSettingsStandIn,
+} from '../standIns/device';
+import { createNotifierStandIn } from '../standIns/notifier';
+import { createWatchStandIn } from '../standIns/watch';
+import { createWidgetsStandIn } from '../standIns/widgets';
+import { prepareBarcodeDecoder } from './barcodeDecoder';
+import { BrowserTimeInput } from './BrowserTimeInput';
+import { createBrowserFiles } from './files';
+import { createBrowserPhotoPicker } from './photoPicker';
+import { createBrowserSharing } from './sharing';
+
+export function createBrowserServices(devState) {
+  prepareBarcodeDecoder();
+
+  return {
+    billing: createBillingStandIn(devState),
+    files: createBrowserFiles(),
+    haptics: createHapticsStandIn(),
+    links: createLinksStandIn(),
+    locale: readLocale(),
+    network: createNetworkStandIn(devState),
+    notifier: createNotifierStandIn(devState),
+    photoPicker: createBrowserPhotoPicker(),
+    sharing: createBrowserSharing(),
+    systemSettings: createSystemSettingsStandIn(),
+    TimeInput: BrowserTimeInput,
+    watch: createWatchStandIn(devState),
+    widgets: createWidgetsStandIn(devState),
+  };
+}

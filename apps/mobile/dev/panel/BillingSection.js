@@ -1,0 +1,3 @@
+export function BillingSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CoachSection() {
+  return null;
+}
