@@ -1,0 +1,77 @@
+/** A Wednesday at noon. */
+export const DEFAULT_NOW = '2027-01-06T12:00:00Z';
+
+const DAY_MS = 86_400_000;
+const LAUNCH_TIMEOUT_MS = 90_000;
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
+/** Returns the operations that journeys, benchmarks and screenshots perform on the app in `page`. */
+export function createAppDriver(page) {
+  function getControl(name, role = 'button') {
+    return page.getByRole(role, { name, exact: true });
+  }
+
+  function waitUntilLaunched() {
+    return page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  }
+
+  /**
+   * Opens the app for the first time. `sample` holds the options of `createSampleRecords`, and is
+   * omitted for a fresh install. `devValues` set the initial state of the stand-ins.
+   */
+  async function launch({ now = DEFAULT_NOW, sample, devValues } = {}) {
+    const devState = {
+      isPanelHidden: true,
+      clockOffsetMs: Date.parse(now) - Date.now(),
+      initialSample: sample,
+      ...devValues,
+    };
+    await page.addInitScript(json => {
+      if (!localStorage.getItem('dev:state')) localStorage.setItem('dev:state', json);
+    }, JSON.stringify(devState));
+
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await page.goto(process.env.APP_URL, { timeout: LAUNCH_TIMEOUT_MS });
+    await waitUntilLaunched();
+  }
+
+  async function relaunch() {
+    await page.reload();
+    await waitUntilLaunched();
+  }
+
+  function getDevValue(name) {
+    return page.evaluate(key => globalThis.dwindleDev.devState.getValue(key), name);
+  }
+
+  function setDevValue(name, value) {
+    return page.evaluate(entry => globalThis.dwindleDev.devState.setValue(...entry), [name, value]);
+  }
+
+  async function advanceClock(durationMs) {
+    await setDevValue('clockOffsetMs', (await getDevValue('clockOffsetMs')) + durationMs);
+  }
+
+  /** Advances one day at a time with the app open, so that the days are no absence. */
+  async function advanceDays(dayCount) {
+    for (let index = 0; index < dayCount; index++) await advanceClock(DAY_MS);
+  }
+
+  return {
+    launch,
+    relaunch,
+    getControl,
+    getDevValue,
+    setDevValue,
+    advanceClock,
+    advanceDays,
+    setClock: now => setDevValue('clockOffsetMs', Date.parse(now) - Date.now()),
+    getText: text => page.getByText(text, { exact: true }).filter({ visible: true }),
+    tapButton: name => getControl(name).click(),
+    selectOption: name => getControl(name, 'radio').click(),
+    openTab: name => getControl(name, 'tab').click(),
+    fillField: (name, text) => getControl(name, 'textbox').fill(text),
+    openLink: url => page.evaluate(link => globalThis.dwindleDev.services.links.openUrl(link), url),
+  };
+}
