@@ -4,6 +4,7 @@ export {
   validateCoachReply,
   validateEvents,
   validateProfile,
+  validateWatchAction,
 } from '../generated/validators.cjs';
 export * from './api.js';
 export * from './enums.js';
