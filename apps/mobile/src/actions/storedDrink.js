@@ -16,3 +16,14 @@ export function createStoredDrink(drink) {
     removed: false,
   };
 }
+
+/** Returns `drinks` with `storedDrink` replacing the entry with its id, or appended. */
+export function upsertDrink(drinks, storedDrink) {
+  if (!drinks.some(({ id }) => id === storedDrink.id)) return [...drinks, storedDrink];
+  return drinks.map(entry => (entry.id === storedDrink.id ? storedDrink : entry));
+}
+
+/** Returns the stored drink with this id, or undefined if there is none or it was removed. */
+export function findActiveDrink(drinks, id) {
+  return drinks.find(drink => drink.id === id && !drink.removed);
+}

@@ -3,8 +3,8 @@ import { getMarketOfRegion } from '@dwindle/catalog';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/StoreContext';
 
-/** Returns the market chosen in Settings, or else the one of the device's region. */
+/** Returns the chosen market, or else that of the device's region. It is '' when neither is known. */
 export function useMarket() {
   const { locale } = useServices();
-  return useSettings().market ?? getMarketOfRegion(locale.regionCode);
+  return getMarketOfRegion(useSettings().market ?? locale.regionCode);
 }
