@@ -1,0 +1,51 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { AppText, Button, Card, Row } from '../../components/common';
+import { useTheme } from '../../context/ThemeContext';
+
+/** The alternatives to scanning, or the progress of a server lookup. */
+export function ScannerActions({ scanner }) {
+  const { colors } = useTheme();
+
+  if (scanner.isFetching) {
+    return (
+      <Card>
+        <Row justify="center">
+          <ActivityIndicator color={colors.link} aria-hidden />
+          <AppText variant="bodyStrong" role="status" aria-live="polite">
+            Looking it up online…
+          </AppText>
+        </Row>
+        <Button variant="secondary" label="Skip and type it in" onPress={scanner.skipLookup} />
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      {scanner.hasRepeatedRead && (
+        <Button icon="refresh" label="Same can: open it again" onPress={scanner.reopenBarcode} />
+      )}
+      <Row align="stretch" wrap>
+        <Button
+          variant="secondary"
+          icon="keypad-outline"
+          label="Type the digits"
+          onPress={scanner.typeBarcode}
+          style={styles.button}
+        />
+        <Button
+          variant="secondary"
+          icon="search"
+          label="Search"
+          onPress={scanner.switchToSearch}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});
