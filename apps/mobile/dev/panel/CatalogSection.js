@@ -1,3 +1,18 @@
-export function CatalogSection() {
-  return null;
+import { getDrinkTitle } from '@dwindle/catalog';
+
+import { SERVER_ONLY_DRINK } from '../standIns/catalog';
+import { PanelChoice, PanelSection, PanelText } from './controls';
+
+const MODES = { Working: 'working', Slow: 'slow', 'Timing out': 'timingOut', Failing: 'failing' };
+
+export function CatalogSection({ devState }) {
+  return (
+    <PanelSection title="Catalog stand-in">
+      <PanelChoice devState={devState} name="catalogMode" options={MODES} />
+      <PanelText>
+        Used when no server runs. It also knows “{getDrinkTitle(SERVER_ONLY_DRINK)}”, barcode{' '}
+        {SERVER_ONLY_DRINK.barcode}.
+      </PanelText>
+    </PanelSection>
+  );
 }
