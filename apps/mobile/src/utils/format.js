@@ -1,8 +1,11 @@
+import { ML_PER_FLUID_OUNCE } from '@dwindle/catalog';
 import { countDaysBetween } from '@dwindle/taper';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
+
+const NEARBY_DAY_COUNT = 90;
 
 const PORTION_LABELS = { 0.25: '¼', 0.5: '½', 0.75: '¾', 1.5: '1½' };
 
@@ -47,8 +50,10 @@ function createDateFormatters({ regionCode, uses24HourClock }, today) {
   function formatDate(day, monthPattern) {
     const pattern = isMonthFirst ? `${monthPattern} d` : `d ${monthPattern}`;
     const yearPattern = isMonthFirst ? ', yyyy' : ' yyyy';
-    const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
-    return format(parseISO(day), isCurrentYear ? pattern : pattern + yearPattern);
+    const isYearObvious =
+      day.slice(0, 4) === today.slice(0, 4) ||
+      Math.abs(countDaysBetween(today, day)) <= NEARBY_DAY_COUNT;
+    return format(parseISO(day), isYearObvious ? pattern : pattern + yearPattern);
   }
 
   function formatDay(day) {
@@ -91,11 +96,17 @@ function createDateFormatters({ regionCode, uses24HourClock }, today) {
 
 /**
  * Returns the formatters for displayed values. Days are 'YYYY-MM-DD' and times 'HH:mm'.
- * A date shows its year only when that differs from the year of `today`.
+ * A date omits its year when it is near `today` or in the same year.
  */
 export function createFormatters(locale, currency, today) {
-  return {
-    ...createNumberFormatters(locale.languageTag, currency),
-    ...createDateFormatters(locale, today),
-  };
+  const numberFormatters = createNumberFormatters(locale.languageTag, currency);
+  const { formatNumber } = numberFormatters;
+
+  function formatVolume(sizeMl) {
+    if (locale.regionCode !== 'US') return `${formatNumber(sizeMl)} ml`;
+    // Labels round down to a tenth (250 ml is 8.4 fl oz), and `sizeMl` is itself rounded.
+    return `${formatNumber(Math.floor(((sizeMl + 0.5) * 10) / ML_PER_FLUID_OUNCE) / 10)} fl oz`;
+  }
+
+  return { ...numberFormatters, ...createDateFormatters(locale, today), formatVolume };
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedProps } from 'react-native-reanimated';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -16,7 +16,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 /** A ring filled to `fraction`, around `children`. `color` replaces the action gradient. */
 export function BudgetRing({ fraction, color, children }) {
   const { colors } = useTheme();
-  const easedFraction = useEasedValue(clamp(fraction, 0, 1));
+  const easedFraction = useEasedValue(fraction);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - easedFraction.get()),
   }));

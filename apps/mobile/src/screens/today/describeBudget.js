@@ -1,54 +1,32 @@
 import { countDaysFree, getDaySummary, isOverQuota } from '@dwindle/taper';
 
+import { describeWeek } from '../../utils/describeWeek';
+
 const ON_BUDGET = { label: 'On budget', tone: 'green', icon: 'checkmark' };
 const AT_TARGET = { label: 'At your goal', tone: 'green', icon: 'flag' };
 const OVER_BUDGET = { label: 'Over budget', tone: 'amber', icon: 'arrow-up' };
 
-function describeZeroQuota(progress, { formatCans, formatNumber }) {
-  const { used } = progress.currentWeek;
-  const daysFree = countDaysFree(progress);
-  return {
-    ringValue: formatNumber(daysFree),
-    ringCaption: daysFree === 1 ? 'day free' : 'days free',
-    ringFraction: 1,
-    ringTone: used > 0 ? 'amber' : 'green',
-    status: used > 0 ? OVER_BUDGET : AT_TARGET,
-    headline: used > 0 ? `${formatCans(used)} this week` : 'None this week',
-    detail:
-      used > 0
-        ? 'Your progress still stands.'
-        : `Down from ${formatNumber(progress.plan.baselinePerWeek)} a week.`,
-  };
+function getStatus({ currentWeek, isAtTarget }) {
+  if (isOverQuota(currentWeek)) return OVER_BUDGET;
+  return isAtTarget ? AT_TARGET : ON_BUDGET;
 }
 
-function getHeadline({ used, quota }, formatNumber) {
-  if (used > quota) return `${formatNumber(used - quota)} over this week`;
-  return used === quota ? 'None left this week' : `${formatNumber(quota - used)} left this week`;
-}
+function getDetail(progress, { formatNumber }) {
+  const { currentWeek, nextWeek, plan } = progress;
+  if (currentWeek.quota === 0)
+    return `You started at ${formatNumber(plan.baselinePerWeek)} a week.`;
+  if (isOverQuota(currentWeek)) return `Next week stays at ${formatNumber(nextWeek.quota)}.`;
 
-function getDetail(progress, formatNumber) {
-  if (isOverQuota(progress.currentWeek)) {
-    return `Next week stays at ${formatNumber(progress.nextWeek.quota)}.`;
-  }
   const { usage, share } = getDaySummary(progress, progress.today);
   const relation = usage > share ? ', above' : ' of';
   return `Today: ${formatNumber(usage)}${relation} your ${formatNumber(share)} a day.`;
 }
 
-/** Returns the texts and the ring of the budget card. At a quota of 0 it leads with days free. */
+/** Returns the ring and the texts of the budget card. */
 export function describeBudget(progress, formatters) {
-  const { currentWeek } = progress;
-  if (currentWeek.quota === 0) return describeZeroQuota(progress, formatters);
-
-  const { formatCans, formatNumber } = formatters;
-  const withinQuotaStatus = progress.isAtTarget ? AT_TARGET : ON_BUDGET;
   return {
-    ringValue: formatNumber(currentWeek.used),
-    ringCaption: `of ${formatCans(currentWeek.quota)}`,
-    ringFraction: currentWeek.used / currentWeek.quota,
-    ringTone: null,
-    status: isOverQuota(currentWeek) ? OVER_BUDGET : withinQuotaStatus,
-    headline: getHeadline(currentWeek, formatNumber),
-    detail: getDetail(progress, formatNumber),
+    ...describeWeek(progress.currentWeek, countDaysFree(progress), formatters),
+    status: getStatus(progress),
+    detail: getDetail(progress, formatters),
   };
 }
