@@ -1,0 +1,62 @@
+import { createFormatters } from '../../src/utils/format';
+
+const TODAY = '2027-01-06';
+const BRITISH = { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true };
+const AMERICAN = { languageTag: 'en-US', regionCode: 'US', uses24HourClock: false };
+const GERMAN = { languageTag: 'de-DE', regionCode: 'DE', uses24HourClock: true };
+
+const british = createFormatters(BRITISH, 'GBP', TODAY);
+const american = createFormatters(AMERICAN, 'USD', TODAY);
+
+test.each([
+  ['USD', 10, '$10.00'],
+  ['JPY', 840, '¥840'],
+  ['BHD', 3, 'BHD\u00a03.000'],
+])('%s amounts have the decimals of that currency', (currency, amount, expected) => {
+  expect(createFormatters(AMERICAN, currency, TODAY).formatMoney(amount)).toBe(expected);
+});
+
+test('cans use the decimal separator of the locale', () => {
+  expect(createFormatters(GERMAN, 'EUR', TODAY).formatCans(5.5)).toBe('5,5 cans');
+});
+
+test.each([
+  [0.5, '½ can'],
+  [1, '1 can'],
+  [1.5, '1½ cans'],
+])('a portion of %d reads "%s"', (portion, expected) => {
+  expect(british.formatPortionCans(portion)).toBe(expected);
+});
+
+test.each([
+  [250, '8.4 fl oz'],
+  [355, '12 fl oz'],
+  [473, '16 fl oz'],
+])('%d ml reads "%s" in the United States', (sizeMl, expected) => {
+  expect(american.formatVolume(sizeMl)).toBe(expected);
+});
+
+test.each([
+  ['2027-11-30', '30 Nov'],
+  ['2026-12-30', '30 Dec'],
+  ['2026-06-01', '1 Jun 2026'],
+  ['2028-01-06', '6 Jan 2028'],
+])('%s reads "%s", with the year only when it is not obvious', (day, expected) => {
+  expect(british.formatDay(day)).toBe(expected);
+});
+
+test('the month comes first in the United States', () => {
+  expect(american.formatLongDay('2028-04-21')).toBe('April 21, 2028');
+});
+
+test('a range within one month names the month once', () => {
+  expect(british.formatDayRange('2027-01-14', '2027-01-20')).toBe('14 to 20 Jan');
+});
+
+test.each([
+  ['00:30', '12:30 AM'],
+  ['12:00', '12:00 PM'],
+  ['23:05', '11:05 PM'],
+])('%s reads "%s" on a 12-hour clock', (time, expected) => {
+  expect(american.formatTime(time)).toBe(expected);
+});
