@@ -1,10 +1,25 @@
-import { useDeviceValue, useSettings } from '../context/StoreContext';
-import { DEFAULT_THEME_ID, THEMES } from '../styles';
+import memoizeOne from 'memoize-one';
 
-/** Returns what the subscription unlocks: `{ isPlus, themeId }`. */
+import { useStoreState } from '../context/StoreContext';
+import { getEntitlements } from '../utils/entitlements';
+
+const getEntitlementsOnce = memoizeOne((subscriptionState, theme, goals) =>
+  getEntitlements({ subscriptionState, theme, goals })
+);
+
+export function selectEntitlements({ deviceValues, records }) {
+  const subscriptionState = deviceValues.subscription?.state ?? 'none';
+  return getEntitlementsOnce(subscriptionState, records.settings.theme, records.goals);
+}
+
+/** Caches the state that billing reported, for launches without a connection. */
+export function cacheSubscriptionState(store, state) {
+  if (state === selectEntitlements(store.getState()).subscriptionState) return;
+  // After a failed write the value still applies in memory, and the next launch reads it again.
+  store.setDeviceValue('subscription', { state }).catch(() => {});
+}
+
+/** Returns the result of `getEntitlements` for the last known subscription state. */
 export function useEntitlements() {
-  const subscription = useDeviceValue('subscription');
-  const { theme } = useSettings();
-  const isPlus = ['trial', 'active'].includes(subscription?.state);
-  return { isPlus, themeId: isPlus && Object.hasOwn(THEMES, theme) ? theme : DEFAULT_THEME_ID };
+  return useStoreState(selectEntitlements);
 }

@@ -1,1 +1,5 @@
-export const plusRoutes = [];
+import { PaywallScreen } from './PaywallScreen';
+
+export const plusRoutes = [
+  { name: 'Paywall', component: PaywallScreen, options: { animation: 'slide_from_bottom' } },
+];

@@ -1,0 +1,44 @@
+const BENEFITS = [
+  {
+    feature: 'coach',
+    icon: 'chatbubble-ellipses-outline',
+    title: 'An AI coach, any hour',
+    summary: 'Knows your plan and your triggers',
+    headline: 'Talk a craving through, any hour',
+  },
+  {
+    feature: 'analytics',
+    icon: 'analytics-outline',
+    title: 'Trigger analytics',
+    summary: 'When cravings come, and which pass',
+    headline: 'See your cravings coming',
+  },
+  {
+    feature: 'goals',
+    icon: 'images-outline',
+    title: 'More goals, with photos',
+    summary: 'Line up everything you are saving for',
+    headline: 'Save for everything on your list',
+  },
+  {
+    feature: 'themes',
+    icon: 'color-palette-outline',
+    title: 'Extra themes and widgets',
+    summary: 'Lagoon, Berry and Dusk, light or dark',
+    headline: 'Make Dwindle look like yours',
+  },
+];
+
+const DEFAULT_HEADLINE = 'A little more help on the way down';
+
+/** Lists the benefits of Plus, starting with that of `feature` if there is one. */
+export function listBenefits(feature) {
+  return [
+    ...BENEFITS.filter(benefit => benefit.feature === feature),
+    ...BENEFITS.filter(benefit => benefit.feature !== feature),
+  ];
+}
+
+export function getHeadline(feature) {
+  return BENEFITS.find(benefit => benefit.feature === feature)?.headline ?? DEFAULT_HEADLINE;
+}
