@@ -27,3 +27,8 @@ export function upsertDrink(drinks, storedDrink) {
 export function findActiveDrink(drinks, id) {
   return drinks.find(drink => drink.id === id && !drink.removed);
 }
+
+/** Returns `drinks` itself if it has `drink`, and otherwise a copy with it added or restored. */
+export function includeDrink(drinks, drink) {
+  return findActiveDrink(drinks, drink.id) ? drinks : upsertDrink(drinks, createStoredDrink(drink));
+}

@@ -1,3 +1,5 @@
+import { getDrinkTitle } from '@dwindle/catalog';
+
 const CAN_COLORS = {
   teal: '#2A9187',
   pink: '#DB5A9A',
@@ -20,7 +22,12 @@ const COLOR_BY_NAME_PATTERN = [
   [/zero|sugar.?free|white|ultra|light/i, CAN_COLORS.silver],
 ];
 
-const BRAND_COLORS = [
+const COLOR_BY_TITLE = new Map([
+  ['Red Bull Original', CAN_COLORS.blue],
+  ['Monster Original', CAN_COLORS.teal],
+]);
+
+const FALLBACK_COLORS = [
   CAN_COLORS.blue,
   CAN_COLORS.red,
   CAN_COLORS.purple,
@@ -28,11 +35,12 @@ const BRAND_COLORS = [
   CAN_COLORS.teal,
 ];
 
-/** Returns a stable can colour: by flavour where the name has one, otherwise by brand. */
-export function getDrinkColor({ brand, name }) {
-  const match = COLOR_BY_NAME_PATTERN.find(([pattern]) => pattern.test(name));
+/** Returns a stable can colour: by flavour where the name has one, otherwise by title. */
+export function getDrinkColor(drink) {
+  const match = COLOR_BY_NAME_PATTERN.find(([pattern]) => pattern.test(drink.name));
   if (match) return match[1];
 
-  const hash = [...(brand || name)].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return BRAND_COLORS[hash % BRAND_COLORS.length];
+  const title = getDrinkTitle(drink);
+  const hash = [...title].reduce((sum, character) => sum + character.codePointAt(0), 0);
+  return COLOR_BY_TITLE.get(title) ?? FALLBACK_COLORS[hash % FALLBACK_COLORS.length];
 }

@@ -72,22 +72,19 @@ export function CustomDrinkScreen({ navigation, route: { params = {} } }) {
       {introduction && <Note>{introduction}</Note>}
       <Card>
         {isCustom ? (
-          <>
-            <FormField
-              control={form.control}
-              name="name"
-              label="Name"
-              placeholder="Brand and flavour"
-              autoCapitalize="words"
-              autoCorrect={false}
-              maxLength={LIMITS.drinkNameLength}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('size')}
-              validate={rules.validateName}
-            />
-            <OwnBarcodeField control={form.control} editedDrink={drinkToCorrect} />
-          </>
+          <FormField
+            control={form.control}
+            name="name"
+            label="Name"
+            placeholder="Brand and flavour"
+            autoCapitalize="words"
+            autoCorrect={false}
+            maxLength={LIMITS.drinkNameLength}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('size')}
+            validate={rules.validateName}
+          />
         ) : (
           <DrinkHeading drink={drinkToCorrect} />
         )}
@@ -97,6 +94,11 @@ export function CustomDrinkScreen({ navigation, route: { params = {} } }) {
         rules={rules}
         shouldFocusCaffeine={!isCustom || Boolean(prefill.sizeMl)}
       />
+      {isCustom && (
+        <Card>
+          <OwnBarcodeField control={form.control} editedDrink={drinkToCorrect} />
+        </Card>
+      )}
       {params.mode === 'manage' && storedDrink && (
         <Button
           variant="danger"

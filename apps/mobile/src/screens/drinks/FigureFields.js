@@ -5,6 +5,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { formatDrinkFacts } from '../../utils/drinkFacts';
 
 const MAX_AMOUNT_LENGTH = 10;
+const MIN_FULL_CAN_ML = 200;
+const USUAL_MG_PER_100_ML = { min: 20, max: 55 };
 const SIZE_UNITS = [
   { value: 'ml', label: 'ml' },
   { value: 'flOz', label: 'fl oz' },
@@ -44,9 +46,21 @@ function AmountCard({ control, name, label, units, ...fieldProps }) {
   );
 }
 
+function getCaffeineHint(figures, caffeineUnit, formatters) {
+  if (!figures) return 'Usually printed near the ingredients.';
+  const { sizeMl, caffeineMg } = figures;
+  const isLikelyPer100Ml =
+    caffeineUnit === 'perCan' &&
+    sizeMl >= MIN_FULL_CAN_ML &&
+    caffeineMg >= USUAL_MG_PER_100_ML.min &&
+    caffeineMg <= USUAL_MG_PER_100_ML.max;
+  if (isLikelyPer100Ml) return 'That’s low for a whole can. Does the label say per 100 ml?';
+  return `One can: ${formatDrinkFacts(figures, formatters)}`;
+}
+
 export function FigureFields({ control, rules, shouldFocusCaffeine }) {
   const formatters = useFormat();
-  const figures = rules.parseFigures(useWatch({ control }));
+  const values = useWatch({ control });
 
   return (
     <>
@@ -64,11 +78,7 @@ export function FigureFields({ control, rules, shouldFocusCaffeine }) {
         units={CAFFEINE_UNITS}
         validate={rules.validateCaffeine}
         autoFocus={shouldFocusCaffeine}
-        hint={
-          figures
-            ? `One can: ${formatDrinkFacts(figures, formatters)}`
-            : 'Usually printed near the ingredients.'
-        }
+        hint={getCaffeineHint(rules.parseFigures(values), values.caffeineUnit, formatters)}
       />
     </>
   );
