@@ -7,21 +7,17 @@ import { sumRange } from './usage.js';
 /** The inclusive range of a schedule's base. */
 export const BASE_PER_WEEK_RANGE = { min: QUOTA_STEP, max: LIMITS.cansPerDay.max * DAYS_PER_WEEK };
 
-/** Returns the inclusive range of a reduce target. It is empty when `basePerWeek` is 0.5. */
-export function getTargetRange(basePerWeek) {
-  return { min: QUOTA_STEP, max: basePerWeek - QUOTA_STEP };
-}
-
 function assertGoal(basePerWeek, { goalType, targetPerWeek }) {
-  if (!(basePerWeek >= BASE_PER_WEEK_RANGE.min && basePerWeek <= BASE_PER_WEEK_RANGE.max)) {
-    const { min, max } = BASE_PER_WEEK_RANGE;
+  const { min, max } = BASE_PER_WEEK_RANGE;
+  if (!(basePerWeek >= min && basePerWeek <= max)) {
     throw new RangeError(`basePerWeek must be from ${min} to ${max}, received ${basePerWeek}.`);
   }
-  if (goalType === 'stop') return;
-  const { min, max } = getTargetRange(basePerWeek);
-  if (!(targetPerWeek >= min && targetPerWeek <= max && targetPerWeek % QUOTA_STEP === 0)) {
+  const isTargetValid =
+    targetPerWeek > 0 && targetPerWeek < basePerWeek && targetPerWeek % QUOTA_STEP === 0;
+  if (goalType === 'reduce' && !isTargetValid) {
     throw new RangeError(
-      `targetPerWeek must be a multiple of 0.5 from ${min} to ${max}, received ${targetPerWeek}.`
+      `targetPerWeek must be a multiple of ${QUOTA_STEP} above 0 and below ${basePerWeek}, ` +
+        `received ${targetPerWeek}.`
     );
   }
 }
@@ -48,19 +44,29 @@ export function applySetUp(plan, setUp) {
 }
 
 /**
- * Returns the plan with the week of `today` as step 0 of a new schedule. It replaces a schedule
- * from the same day.
+ * Returns the plan with the week of `today` as step 0 of a new schedule, which replaces one from
+ * the same day. `adjustment.basePerWeek` is raised if necessary to stay above the target.
  */
 export function applyAdjustment(plan, adjustment, today) {
-  const { basePerWeek, goalType, paceFactor } = adjustment;
+  const { goalType, paceFactor } = adjustment;
+  const targetPerWeek = getTargetQuota(adjustment);
+  const basePerWeek = Math.max(adjustment.basePerWeek, targetPerWeek + QUOTA_STEP);
   assertGoal(basePerWeek, adjustment);
   const from = clampDayToPlan(plan, today);
-  const targetPerWeek = getTargetQuota(adjustment);
   const earlierSchedules = (plan.schedules ?? []).filter(schedule => schedule.from < from);
   return {
     ...plan,
     schedules: [...earlierSchedules, { from, basePerWeek, goalType, targetPerWeek, paceFactor }],
   };
+}
+
+/** False when `adjustment` only restates the schedule in force. Pace has no effect at the target. */
+export function isScheduleChanged({ currentWeek, schedule, isAtTarget }, adjustment) {
+  return (
+    adjustment.basePerWeek !== currentWeek.quota ||
+    getTargetQuota(adjustment) !== getTargetQuota(schedule) ||
+    (adjustment.paceFactor !== schedule.paceFactor && !isAtTarget)
+  );
 }
 
 /**

@@ -1,9 +1,5 @@
-import { DAYS_PER_WEEK } from './days.js';
-import { sumRange } from './usage.js';
-
-function sumWeek(values, weekIndex) {
-  return sumRange(values, weekIndex * DAYS_PER_WEEK, (weekIndex + 1) * DAYS_PER_WEEK);
-}
+import { sumWeek } from './usage.js';
+import { hasEstimateInWeek } from './weeks.js';
 
 function getWeekIntake(daily, weekIndex) {
   return {
@@ -16,11 +12,13 @@ function getWeekIntake(daily, weekIndex) {
  * Compares the last two finished weeks, and returns both if the later had fewer cans but more
  * caffeine; otherwise null. Weeks with an estimate are not compared, since their caffeine is a guess.
  */
-export function findCaffeineRise({ daily, currentWeek }) {
+export function findCaffeineRise(progress) {
+  const { daily, currentWeek } = progress;
   const weekIndex = currentWeek.index - 1;
   if (weekIndex < 1) return null;
-  if ([weekIndex - 1, weekIndex].some(index => sumWeek(daily.estimateFlags, index) > 0))
+  if (hasEstimateInWeek(progress, weekIndex - 1) || hasEstimateInWeek(progress, weekIndex)) {
     return null;
+  }
 
   const previous = getWeekIntake(daily, weekIndex - 1);
   const latest = getWeekIntake(daily, weekIndex);

@@ -4,7 +4,7 @@ export {
   applySetUp,
   BASE_PER_WEEK_RANGE,
   getRecentIntake,
-  getTargetRange,
+  isScheduleChanged,
   isSetUpCorrectable,
 } from './adjustments.js';
 export { parseAmount } from './amounts.js';
@@ -29,12 +29,18 @@ export {
   listLoggableDays,
 } from './moments.js';
 export { findDueNotice } from './notices.js';
-export { previewPlan } from './preview.js';
+export { previewPlan, previewPlanChange } from './preview.js';
 export { applyPrice, getPriceOn, roundMoney } from './prices.js';
 export { deriveProgress } from './progress.js';
 export { getDailyShare, getTargetQuota, QUOTA_STEP, weeklyQuotas } from './quotas.js';
 export { PORTIONS } from './usage.js';
-export { getWeekOf, isOverQuota, listPlannedWeeks } from './weeks.js';
+export {
+  getFinishWeek,
+  getWeekOf,
+  hasEstimateInWeek,
+  isOverQuota,
+  listPlannedWeeks,
+} from './weeks.js';
 
 export * from './insights/index.js';
 export * from './savings/index.js';

@@ -1,6 +1,7 @@
 import { addDays, DAYS_PER_WEEK, DAYS_PER_YEAR } from './days.js';
 import { roundMoney } from './prices.js';
 import { weeklyQuotas } from './quotas.js';
+import { deriveWeeks } from './weeks.js';
 
 /**
  * Projects a new plan, assuming that each quota is used exactly. `finishDate` is the first day at
@@ -24,4 +25,12 @@ export function previewPlan(plan) {
     savedOnTheWay: roundMoney(cansOnTheWay * pricePerCan),
     savedPerYear: roundMoney(cansPerYear * pricePerCan),
   };
+}
+
+/**
+ * Returns the weeks that `progress` would have under `plan`, without reading the logs again. The
+ * result can be passed to `listPlannedWeeks`, `getFinishWeek` and `getWeekOf`.
+ */
+export function previewPlanChange(progress, plan) {
+  return deriveWeeks(plan, progress.daily.usage, progress.currentWeek.index);
 }

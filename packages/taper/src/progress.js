@@ -2,12 +2,10 @@ import { countBadgeDays } from './badges.js';
 import { sumCansAvoided } from './cansAvoided.js';
 import { clampDayToPlan, countDaysBetween, DAYS_PER_WEEK } from './days.js';
 import { getPriceOn } from './prices.js';
-import { getTargetQuota } from './quotas.js';
-import { listSchedules } from './schedules.js';
 import { findSlips } from './slips.js';
 import { countStreaks } from './streaks.js';
 import { listDayIndexes, sumDailyUsage } from './usage.js';
-import { buildWeeks, getWeekIndex, isOverQuota } from './weeks.js';
+import { deriveWeeks, getWeekIndex, isOverQuota } from './weeks.js';
 
 const DAY_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
@@ -42,26 +40,19 @@ export function deriveProgress({ plan, drinkLogs = [], skips = [], estimates = [
     startDate,
     dayCount,
   });
-  const { weeks, quotas, remainingQuotas } = buildWeeks(plan, usage);
+  const { quotas, ...weeklyProgress } = deriveWeeks(plan, usage, weekIndex);
   const { slipFlags, slipLogIds } = findSlips({ drinkLogs, logDayIndexes, usage, quotas });
   const daily = { usage, caffeineMg, estimateFlags, quotas, slipFlags };
 
-  const [currentWeek, nextWeek] = weeks.slice(weekIndex);
-  const schedule = listSchedules(plan).findLast(({ from }) => from < nextWeek.startDate);
+  const finishedWeeks = weeklyProgress.weeks.slice(0, weekIndex);
   const skipsToday = skips.filter(skip => clampDayToPlan(plan, skip.day) === today).length;
 
   return {
-    plan,
+    ...weeklyProgress,
     today,
     dayIndex: todayIndex,
     daily,
-    weeks,
-    currentWeek,
-    nextWeek,
-    remainingQuotas,
-    weeksOnBudget: weeks.slice(0, weekIndex).filter(week => !isOverQuota(week)).length,
-    schedule,
-    isAtTarget: currentWeek.quota <= getTargetQuota(schedule),
+    weeksOnBudget: finishedWeeks.filter(week => !isOverQuota(week)).length,
     slipLogIds,
     badgeDays: countBadgeDays(daily, todayIndex),
     pricePerCan: getPriceOn(plan, today),

@@ -1,4 +1,4 @@
-import { parseEpochDay } from './days.js';
+import { DAYS_PER_WEEK, parseEpochDay } from './days.js';
 
 export const PORTIONS = [0.25, 0.5, 0.75, 1, 1.5, 2];
 
@@ -45,4 +45,8 @@ export function sumRange(values, startIndex, endIndex) {
   return values
     .subarray(Math.max(0, startIndex), endIndex)
     .reduce((total, value) => total + value, 0);
+}
+
+export function sumWeek(values, weekIndex) {
+  return sumRange(values, weekIndex * DAYS_PER_WEEK, (weekIndex + 1) * DAYS_PER_WEEK);
 }

@@ -1,5 +1,7 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from './days.js';
+import { getTargetQuota } from './quotas.js';
 import { listScheduleQuotas, listSchedules } from './schedules.js';
+import { sumWeek } from './usage.js';
 
 export function getWeekIndex(dayIndex) {
   return Math.floor(dayIndex / DAYS_PER_WEEK);
@@ -12,7 +14,7 @@ export function getWeekIndex(dayIndex) {
  *   the days before a mid-week adjustment;
  * - `remainingQuotas`: the steps after the last week, ending with the target.
  */
-export function buildWeeks(plan, usage) {
+function buildWeeks(plan, usage) {
   const schedules = listSchedules(plan);
   const scheduleDayIndexes = schedules.map(({ from }) => countDaysBetween(plan.startDate, from));
   const weeks = [];
@@ -49,12 +51,21 @@ export function buildWeeks(plan, usage) {
   return { weeks, quotas, remainingQuotas: steps.slice(stepIndex) };
 }
 
+/** Returns the part of the progress that follows from the plan's schedules and the daily `usage`. */
+export function deriveWeeks(plan, usage, weekIndex) {
+  const { weeks, quotas, remainingQuotas } = buildWeeks(plan, usage);
+  const [currentWeek, nextWeek] = weeks.slice(weekIndex);
+  const schedule = listSchedules(plan).findLast(({ from }) => from < nextWeek.startDate);
+  const isAtTarget = currentWeek.quota <= getTargetQuota(schedule);
+  return { plan, weeks, currentWeek, nextWeek, quotas, remainingQuotas, schedule, isAtTarget };
+}
+
 export function isOverQuota(week) {
   return week.used > week.quota;
 }
 
 /** Returns week `index`. Past the derived weeks, it assumes that every quota is kept. */
-export function getWeekAt({ plan, weeks, remainingQuotas }, index) {
+function getWeekAt({ plan, weeks, remainingQuotas }, index) {
   if (index < weeks.length) return weeks[index];
   const offset = index - weeks.length;
   return {
@@ -84,4 +95,16 @@ export function listPlannedWeeks(progress, minimumFutureCount = 0) {
     weeks.push(getWeekAt(progress, weeks.length));
   }
   return weeks;
+}
+
+/** Returns the first week at the target of the schedule in force, which may be past or planned. */
+export function getFinishWeek(progress) {
+  const firstIndex = getWeekOf(progress, progress.schedule.from).index;
+  const weeks = listPlannedWeeks(progress).slice(firstIndex);
+  // A schedule dated next week, after a flight west, can replace this one before its target.
+  return weeks.find(week => week.quota <= getTargetQuota(progress.schedule)) ?? weeks.at(-1);
+}
+
+export function hasEstimateInWeek({ daily }, weekIndex) {
+  return sumWeek(daily.estimateFlags, weekIndex) > 0;
 }

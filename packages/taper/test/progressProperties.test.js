@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { applyAdjustment, getDaySummary, listPlannedWeeks } from '../src/index.js';
+import {
+  applyAdjustment,
+  getDaySummary,
+  listPlannedWeeks,
+  previewPlanChange,
+} from '../src/index.js';
 import { createLog, deriveOnDay, getDay, listQuotas } from './support/examplePlan.js';
 import {
   adjustmentArbitrary,
@@ -67,6 +72,16 @@ test('an adjustment changes no finished day', () => {
     const adjustedProgress = deriveOnDay(todayIndex, { ...records, plan });
     expect(listDaySummaries(adjustedProgress, todayIndex)).toEqual(
       listDaySummaries(deriveOnDay(todayIndex, records), todayIndex)
+    );
+  }, adjustmentArbitrary);
+});
+
+test('the preview of an adjustment equals its result', () => {
+  checkHistories((records, todayIndex, adjustment) => {
+    const plan = applyAdjustment(records.plan, adjustment, getDay(todayIndex));
+    const preview = previewPlanChange(deriveOnDay(todayIndex, records), plan);
+    expect(listPlannedWeeks(preview)).toEqual(
+      listPlannedWeeks(deriveOnDay(todayIndex, { ...records, plan }))
     );
   }, adjustmentArbitrary);
 });

@@ -1,4 +1,11 @@
-import { deriveProgress, getDaySummary, getWeekOf, listPlannedWeeks } from '../src/index.js';
+import {
+  applyAdjustment,
+  deriveProgress,
+  getDaySummary,
+  getFinishWeek,
+  getWeekOf,
+  listPlannedWeeks,
+} from '../src/index.js';
 import {
   createDailyLogs,
   createLog,
@@ -113,6 +120,15 @@ describe('planned weeks', () => {
   test('minimumFutureCount continues them past the target', () => {
     const weeks = listPlannedWeeks(deriveOnDay(7, { plan: REDUCE_PLAN }), 3);
     expect(listQuotas(weeks)).toEqual([14, 11, 9, 9, 9]);
+  });
+
+  test('the finish week stays the same once it has passed', () => {
+    expect(getFinishWeek(deriveOnDay(400)).index).toBe(15);
+  });
+
+  test('a new schedule after the target has its own finish week', () => {
+    const plan = applyAdjustment(PLAN, { ...PLAN, basePerWeek: 14 }, getDay(140));
+    expect(getFinishWeek(deriveOnDay(140, { plan })).index).toBe(35);
   });
 
   test('getWeekOf projects a week that is not derived yet', () => {
