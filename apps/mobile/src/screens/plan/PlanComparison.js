@@ -1,0 +1,62 @@
+import { getFinishWeek, listPlannedWeeks } from '@dwindle/taper';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Card, Column, Row } from '../../components/common';
+import { StepsChart } from '../../components/StepsChart';
+import { useFormat } from '../../hooks/useFormat';
+import { describeTarget } from './describeTarget';
+
+const CHART_HEIGHT = 72;
+const CHART_LABEL_HEIGHT = 24;
+
+function listRemainingWeeks(progress) {
+  return listPlannedWeeks(progress).slice(progress.currentWeek.index);
+}
+
+/** Returns where a plan leads, such as 'Down to zero by 21 Apr'. */
+export function describeOutcome(progress, formatters) {
+  const target = describeTarget(progress.schedule, formatters);
+  if (progress.isAtTarget) return `Stays at ${target}`;
+  return `Down to ${target} by ${formatters.formatDay(getFinishWeek(progress).startDate)}`;
+}
+
+function PlanColumn({ title, progress, maxQuota, isMuted = false }) {
+  const formatters = useFormat();
+  const steps = listRemainingWeeks(progress).map(({ quota }) => ({ quota, isMuted }));
+  const [thisWeek, nextWeek] = steps.map(({ quota }) => formatters.formatNumber(quota));
+
+  return (
+    <Column fill gap="xs" role="group" aria-label={title}>
+      <AppText variant="label" tone={isMuted ? 'softInk' : 'link'}>
+        {title}
+      </AppText>
+      <Column style={styles.chart}>
+        <StepsChart steps={steps} height={CHART_HEIGHT} maxQuota={maxQuota} />
+      </Column>
+      <AppText variant="bodyStrong">
+        {thisWeek}, then {nextWeek}
+      </AppText>
+      <AppText variant="small" tone="softInk">
+        {describeOutcome(progress, formatters)}
+      </AppText>
+    </Column>
+  );
+}
+
+/** The steps from this week on under the stored plan and under the draft, on one scale. */
+export function PlanComparison({ progress, preview }) {
+  const maxQuota = Math.max(1, progress.currentWeek.quota, preview.currentWeek.quota);
+  return (
+    <Card>
+      <Row gap="xl" align="flex-start">
+        <PlanColumn isMuted title="Current plan" progress={progress} maxQuota={maxQuota} />
+        <PlanColumn title="New plan" progress={preview} maxQuota={maxQuota} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed height puts both charts on one baseline.
+  chart: { height: CHART_HEIGHT + CHART_LABEL_HEIGHT, justifyContent: 'flex-end' },
+});
