@@ -1,0 +1,58 @@
+import { countDaysInRange } from '@dwindle/taper';
+
+import { answerAbsence, reopenAbsence } from '../../../actions/absences';
+import { AppText, Chip, Row } from '../../../components/common';
+import { useSheets } from '../../../context/SheetContext';
+import { useCurrentMoment } from '../../../hooks/useCurrentMoment';
+import { useFormat } from '../../../hooks/useFormat';
+import { useUsageCommit } from '../../../hooks/useUsageCommit';
+import { createId } from '../../../utils/ids';
+import { EstimateSheet } from '../../plan/EstimateSheet';
+import { NoticeCard } from './NoticeCard';
+
+const PRESETS = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6];
+
+export function AbsenceNotice({ notice: { absence } }) {
+  const commitUsage = useUsageCommit();
+  const getCurrentMoment = useCurrentMoment();
+  const { openSheet } = useSheets();
+  const { formatCans, formatCount, formatDayRange, formatPortion } = useFormat();
+  const duration = formatCount(countDaysInRange(absence), 'day');
+
+  function saveAnswer(cansPerDay) {
+    const answer = { id: createId(), moment: getCurrentMoment(), absence, cansPerDay };
+    return commitUsage(answerAbsence, answer, {
+      message:
+        cansPerDay === 0
+          ? 'Nothing added for those days.'
+          : `Counted about ${formatCans(cansPerDay)} a day.`,
+      onUndo: () => commitUsage(reopenAbsence, answer),
+    });
+  }
+
+  async function askForLargerAnswer() {
+    const estimate = { ...absence, cansPerDay: PRESETS.at(-1) + 1 };
+    const result = await openSheet(EstimateSheet, { estimate });
+    if (result) await saveAnswer(result.cansPerDay);
+  }
+
+  return (
+    <NoticeCard
+      icon="sunny-outline"
+      title="Welcome back"
+      message={`You were away for ${duration}, ${formatDayRange(absence.from, absence.to)}. A rough count of cans keeps your savings true.`}
+    >
+      <AppText variant="bodyStrong">About how many a day?</AppText>
+      <Row wrap>
+        {PRESETS.map(cansPerDay => (
+          <Chip
+            key={cansPerDay}
+            label={cansPerDay === 0 ? 'None' : formatPortion(cansPerDay)}
+            onPress={() => saveAnswer(cansPerDay)}
+          />
+        ))}
+        <Chip label="7 or more" onPress={askForLargerAnswer} />
+      </Row>
+    </NoticeCard>
+  );
+}
