@@ -1,0 +1,31 @@
+import currencyByRegion from 'country-to-currency';
+
+import { searchCurrencies } from '../../src/utils/currencies';
+
+function searchCodes(query, pinnedCodes) {
+  return searchCurrencies(query, pinnedCodes).map(currency => currency.code);
+}
+
+test.each([
+  [' jpy ', 'JPY'],
+  ['YEN', 'JPY'],
+  ['germany', 'EUR'],
+  ['€', 'EUR'],
+  ['złoty', 'PLN'],
+  ['franc swiss', 'CHF'],
+  ['mad', 'MAD'],
+])('the query %j finds %s first', (query, expectedCode) => {
+  expect(searchCodes(query)[0]).toBe(expectedCode);
+});
+
+test('pinned codes lead the matches, each once', () => {
+  expect(searchCodes('dollar', ['USD', 'GBP', 'USD']).slice(0, 2)).toEqual(['USD', 'AUD']);
+});
+
+test.each(['zzz', '.*', 'gold bar'])('the query %j finds nothing', query => {
+  expect(searchCodes(query)).toEqual([]);
+});
+
+test("every region's default currency is listed", () => {
+  expect(searchCodes('')).toEqual(expect.arrayContaining(Object.values(currencyByRegion)));
+});
