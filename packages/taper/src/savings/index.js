@@ -1,1 +1,8 @@
-export {};
+export { findDecreaseCause } from './decrease.js';
+export { forecastActiveGoal } from './forecast.js';
+export { deriveGoals, findReachedGoal, getDeficit, isGoalCompleted } from './goals.js';
+export {
+  getAverageDailySavings,
+  getYearlyProjection,
+  RECENT_PACE_DAY_COUNT,
+} from './recentPace.js';
