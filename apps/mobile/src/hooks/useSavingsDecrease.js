@@ -1,0 +1,18 @@
+import { useDeviceValue, useStore } from '../context/StoreContext';
+
+const DEVICE_VALUE_NAME = 'savingsDecrease';
+
+/**
+ * Returns `[decrease, setDecrease]`. `decrease` describes the latest decrease of the savings total
+ * as `{ planId, previousSaved, cause }`, or is null.
+ */
+export function useSavingsDecrease() {
+  const store = useStore();
+
+  function setDecrease(decrease) {
+    // The value only feeds an explanatory note, so a failed write is not reported.
+    store.setDeviceValue(DEVICE_VALUE_NAME, decrease).catch(() => {});
+  }
+
+  return [useDeviceValue(DEVICE_VALUE_NAME), setDecrease];
+}
