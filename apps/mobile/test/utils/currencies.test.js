@@ -1,4 +1,4 @@
-import currencyByRegion from 'country-to-currency';
+import { countries } from 'countries-list';
 
 import { searchCurrencies } from '../../src/utils/currencies';
 
@@ -26,6 +26,8 @@ test.each(['zzz', '.*', 'gold bar'])('the query %j finds nothing', query => {
   expect(searchCodes(query)).toEqual([]);
 });
 
-test("every region's default currency is listed", () => {
-  expect(searchCodes('')).toEqual(expect.arrayContaining(Object.values(currencyByRegion)));
+test("every country's currency is listed", () => {
+  const expectedCodes = Object.values(countries).flatMap(country => country.currency);
+
+  expect(searchCodes('')).toEqual(expect.arrayContaining(expectedCodes));
 });
