@@ -1,4 +1,5 @@
-import { serializeBackup } from './backupFile';
+import { MAX_BACKUP_BYTES, parseBackup, serializeBackup } from './backupFile';
+import { StorageError } from './errors';
 
 function listPhotoUris(goals) {
   return goals.map(goal => goal.photoUri).filter(Boolean);
@@ -15,6 +16,16 @@ export async function createBackup(contents, photoService) {
     if (data !== null) photos[photoUri] = data;
   }
   return serializeBackup({ ...contents, photos });
+}
+
+/** Opens the file picker and returns the parsed backup, or null if the picker is cancelled. */
+export async function pickBackup(fileService) {
+  const file = await fileService.pickTextFile(MAX_BACKUP_BYTES);
+  if (file === null) return null;
+  if (file.text === null) {
+    throw new StorageError('oversized', `${file.name} exceeds ${MAX_BACKUP_BYTES} bytes`);
+  }
+  return parseBackup(file.text);
 }
 
 /**

@@ -22,7 +22,7 @@ function selectGeneration(recordKeys, pointer) {
 }
 
 async function readPartitions(storage, pointer) {
-  const recordKeys = parseRecordKeys(await storage.getAllKeys());
+  const recordKeys = parseRecordKeys(await storage.getAllKeys().catch(() => []));
   const generation = selectGeneration(recordKeys, pointer);
   const partitions = [];
   for (const entry of recordKeys.filter(candidate => candidate.generation === generation)) {
