@@ -16,7 +16,9 @@ function groupCountryNamesByCurrency() {
 const listCurrencies = memoizeOne(() => {
   const countryNames = groupCountryNamesByCurrency();
   // An X code that no country uses is a metal, a unit of account or a test code.
-  const codes = Object.keys(currencies).filter(code => !code.startsWith('X') || countryNames[code]);
+  const codes = Object.keys(currencies)
+    .filter(code => !currencies[code].withdrawn)
+    .filter(code => !code.startsWith('X') || countryNames[code]);
 
   return codes.map(code => {
     const { name, native, symbol } = currencies[code];

@@ -1,1 +1,7 @@
-export const settingsRoutes = [];
+import { AboutScreen } from './AboutScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const settingsRoutes = [
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'About', component: AboutScreen },
+];

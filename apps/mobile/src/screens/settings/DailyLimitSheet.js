@@ -1,0 +1,43 @@
+import { LIMITS } from '@dwindle/schemas';
+
+import { setDailyLimit } from '../../actions/settings';
+import { useCommit } from '../../hooks/useCommit';
+import { AmountSheet } from './AmountSheet';
+
+const ADULT_LIMIT_MG = 400;
+
+const PRESETS = [
+  { amount: ADULT_LIMIT_MG, title: 'Healthy adult', subtitle: 'Up to 400 mg a day' },
+  { amount: 200, title: 'Pregnant or breastfeeding', subtitle: 'Up to 200 mg a day' },
+  {
+    amount: 100,
+    title: 'Under 18',
+    subtitle:
+      '2.5 mg a day per kg you weigh, so 100 mg at 40 kg. Energy drinks are not recommended.',
+  },
+];
+
+function getHint(limitMg) {
+  return limitMg > ADULT_LIMIT_MG
+    ? 'That is above the guidance for healthy adults.'
+    : 'It colours your caffeine bars. Your weekly budget stays the same.';
+}
+
+export function DailyLimitSheet({ dailyLimitMg, onClose }) {
+  const commit = useCommit();
+
+  return (
+    <AmountSheet
+      title="Daily caffeine limit"
+      subtitle="400 mg is the guidance for healthy adults. It counts coffee, tea and cola too, so go lower if you also drink those."
+      label="Limit in mg"
+      initialAmount={dailyLimitMg}
+      range={LIMITS.dailyLimitMg}
+      example={ADULT_LIMIT_MG}
+      presets={PRESETS}
+      getHint={getHint}
+      onSave={limitMg => commit(setDailyLimit, limitMg)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ListCard, ListRow, Note, SectionHeader } from '../../components/common';
+import { useSheets } from '../../context/SheetContext';
+import { useDeleteAll } from '../../hooks/useDeleteAll';
+import { useExport } from '../../hooks/useExport';
+import { useRestoreBackup } from '../restore/useRestoreBackup';
+import { DeleteAllSheet } from './DeleteAllSheet';
+
+export function DataSettings() {
+  const navigation = useNavigation();
+  const { openSheet } = useSheets();
+  const { exportBackup, exportLogsCsv } = useExport();
+  const startRestore = useRestoreBackup();
+  const deleteAll = useDeleteAll();
+
+  async function confirmDeleteAll() {
+    if (await openSheet(DeleteAllSheet)) await deleteAll();
+  }
+
+  async function restoreAndOpenToday() {
+    const records = await startRestore();
+    // A reset remounts the tabs, whose state refers to the replaced records.
+    if (records?.plan) navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+  }
+
+  return (
+    <>
+      <SectionHeader title="Your data" />
+      <Note icon="lock-closed-outline">
+        It is only on this phone. Save a backup before you change phones.
+      </Note>
+      <ListCard>
+        <ListRow
+          icon="download-outline"
+          title="Save a backup"
+          subtitle="Everything, goal photos included"
+          onPress={exportBackup}
+        />
+        <ListRow
+          icon="folder-open-outline"
+          title="Restore a backup"
+          subtitle="You see what is in it first"
+          onPress={restoreAndOpenToday}
+        />
+        <ListRow
+          icon="grid-outline"
+          title="Export logs"
+          subtitle="A CSV file for spreadsheets"
+          onPress={exportLogsCsv}
+        />
+        <ListRow
+          icon="trash-outline"
+          tone="red"
+          title="Delete all data"
+          onPress={confirmDeleteAll}
+        />
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { updateSettings } from '../../actions/settings';
+import { ListCard, ListRow, SectionHeader, TimeField } from '../../components/common';
+import { useSheets } from '../../context/SheetContext';
+import { useSettings } from '../../context/StoreContext';
+import { useCommit } from '../../hooks/useCommit';
+import { useFormat } from '../../hooks/useFormat';
+import { DayStartSheet, getTimeOfHour } from './DayStartSheet';
+
+export function DaySettings() {
+  const settings = useSettings();
+  const commit = useCommit();
+  const { openSheet } = useSheets();
+  const { formatTime } = useFormat();
+
+  async function chooseDayStart() {
+    const dayStartHour = await openSheet(DayStartSheet, { selectedHour: settings.dayStartHour });
+    if (dayStartHour !== undefined) await commit(updateSettings, { dayStartHour });
+  }
+
+  return (
+    <>
+      <SectionHeader title="Your day" />
+      <ListCard>
+        <ListRow
+          icon="sunny-outline"
+          title="Day starts at"
+          value={formatTime(getTimeOfHour(settings.dayStartHour))}
+          onPress={chooseDayStart}
+        />
+        <TimeField
+          icon="moon-outline"
+          title="Bedtime"
+          value={settings.bedtime}
+          onChange={bedtime => commit(updateSettings, { bedtime })}
+        />
+      </ListCard>
+    </>
+  );
+}
