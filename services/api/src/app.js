@@ -39,7 +39,8 @@ export async function buildApp(config, { logStream } = {}) {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
 
-  await app.register(helmet);
+  // The server sends only JSON, to which a content security policy does not apply.
+  await app.register(helmet, { contentSecurityPolicy: false });
   await app.register(cors, { origin: config.CORS_ORIGINS.map(origin => origin.trim()) });
   await app.register(rateLimit, { global: false, timeWindow: '1 minute' });
   await app.register(swagger, { openapi: { info: { title: 'Dwindle API', version: '1.0.0' } } });

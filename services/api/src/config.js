@@ -12,7 +12,11 @@ const schema = {
     DATABASE_URL: { type: 'string', default: '' },
     HOST: { type: 'string', default: 'localhost' },
     PORT: { type: 'integer', minimum: 0, maximum: 65_535, default: 4000 },
-    LOG_LEVEL: { type: 'string', enum: ['info', 'warn', 'error', 'silent'], default: 'info' },
+    LOG_LEVEL: {
+      type: 'string',
+      enum: ['debug', 'info', 'warn', 'error', 'silent'],
+      default: 'info',
+    },
     TRUST_PROXY: { type: 'string', default: '' },
     CORS_ORIGINS: { type: 'string', separator: ',', default: '' },
     CATALOG_RATE_LIMIT: { type: 'integer', minimum: 1, default: 300 },

@@ -10,7 +10,8 @@ export class AnonymousLogController extends LogController {
   }
 
   requestCompleted(error, request, reply) {
-    request.log.info({
+    const level = reply.statusCode < 400 ? 'debug' : 'info';
+    request.log[level]({
       method: request.method,
       route: request.routeOptions.url,
       statusCode: reply.statusCode,

@@ -74,7 +74,7 @@ describe('the log', () => {
 
   beforeEach(async () => {
     const logStream = { write: line => (log += line) };
-    app = await startTestApp(testDatabase.url, { LOG_LEVEL: 'info' }, { logStream });
+    app = await startTestApp(testDatabase.url, { LOG_LEVEL: 'debug' }, { logStream });
     log = '';
   });
 

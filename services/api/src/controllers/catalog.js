@@ -1,5 +1,11 @@
-import { getMarketOfRegion, normalizeBarcode, parseQuery, rankDrinks } from '@dwindle/catalog';
-import { findApproximateCandidates, findExactCandidates } from '../db/candidates.js';
+import {
+  createDrinkIndex,
+  getMarketOfRegion,
+  normalizeBarcode,
+  parseQuery,
+  searchIndexes,
+} from '@dwindle/catalog';
+import { findCandidateLists } from '../db/candidates.js';
 import { findDrinkByBarcode } from '../db/drinks.js';
 import { HttpError } from '../errors.js';
 
@@ -15,11 +21,14 @@ async function findDrinks(database, query, market) {
   if (tokens.length === 0) {
     return [];
   }
-  const drinks = rankDrinks(await findExactCandidates(database, tokens, market), query, market);
-  if (drinks.length > 0) {
-    return drinks;
+  let result;
+  for await (const candidates of findCandidateLists(database, tokens, market)) {
+    result = searchIndexes({ catalogIndexes: [createDrinkIndex(candidates)] }, query, market);
+    if (result.catalogDrinks.length > 0 && !result.isApproximate) {
+      break;
+    }
   }
-  return rankDrinks(await findApproximateCandidates(database, tokens, market), query, market);
+  return result.catalogDrinks;
 }
 
 export async function searchDrinks(request, reply) {

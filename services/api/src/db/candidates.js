@@ -3,12 +3,14 @@ import { runQuery } from './connection.js';
 import { DRINK_COLUMNS } from './drinks.js';
 import { createTsquery } from './lexemes.js';
 
-const CANDIDATE_COUNT = 240;
+const CANDIDATE_COUNT = 150;
 const SIMILAR_WORD_COUNT = 8;
 // Bounds the imported rows read for one filter, so that a broad query stays cheap as the table
 // grows. A query with more matches than this sees a sample of them, and all of the seed's.
-const SCAN_ROW_COUNT = 300;
+const SCAN_ROW_COUNT = 1000;
 
+// Ranking breaks ties by a can's row count and then by input order. One row for each imported can,
+// listed after the seed's rows, keeps a crowd-sourced duplicate from outranking the seed.
 const CANDIDATES_SQL = `
   select distinct ${DRINK_COLUMNS}, source
   from unnest(:filters ::tsquery[]) as filter_query,
@@ -16,14 +18,15 @@ const CANDIDATES_SQL = `
     select * from (
       (select * from drinks where source = 'seed' and terms @@ filter_query)
       union all
-      (select * from drinks where source = 'import' and terms @@ filter_query
-        and market = :market limit :scanRowCount)
-      union all
-      (select * from drinks where source = 'import' and terms @@ filter_query
-        and market <> :market limit :scanRowCount)
+      (
+        select distinct on (size_ml, caffeine_mg, name, brand) * from (
+          select * from drinks where source = 'import' and terms @@ filter_query limit :scanRowCount
+        ) as imported
+        order by size_ml, caffeine_mg, name, brand, market = :market desc, id
+      )
     ) as matches
     order by
-      (select count(*) from unnest(:tokenQueries ::tsquery[]) as token where terms @@ token) desc,
+      (select count(*) from unnest(:filters ::tsquery[]) as query where terms @@ query) desc,
       source = 'seed' desc,
       market = :market desc,
       market = any(:nearbyMarkets) desc,
@@ -52,12 +55,11 @@ function createConjunction(tokenQueries) {
   return tokenQueries.map(query => `(${query})`).join(' & ');
 }
 
-/** Selects the best rows for each of `filters`: those that match the most `tokenQueries`. */
-async function selectCandidates(database, { filters, tokenQueries, market }) {
+/** Selects the best rows for each tsquery in `filters`, preferring rows that match several. */
+async function selectCandidates(database, filters, market) {
   const { rows } = await runQuery(
     database.raw(CANDIDATES_SQL, {
       filters,
-      tokenQueries,
       market,
       nearbyMarkets: listNearbyMarkets(market),
       scanRowCount: SCAN_ROW_COUNT,
@@ -83,17 +85,20 @@ async function expandFuzzyTerms(database, termLists) {
   );
 }
 
-/** Finds drinks that match every token as typed: by prefix, synonym or size. */
-export async function findExactCandidates(database, tokens, market) {
-  const tokenQueries = createTokenQueries(tokens, listTokenTerms(tokens, { allowsTypos: false }));
-  const filters = [createConjunction(tokenQueries)];
-  return selectCandidates(database, { filters, tokenQueries, market });
-}
+/**
+ * Yields candidate lists, each broader and costlier than the one before: drinks that match every
+ * token as typed, then every token with typos corrected, then any token.
+ */
+export async function* findCandidateLists(database, tokens, market) {
+  const exactTerms = listTokenTerms(tokens, { allowsTypos: false });
+  const exactQueries = createTokenQueries(tokens, exactTerms);
+  yield selectCandidates(database, [createConjunction(exactQueries)], market);
 
-/** Finds drinks that match every token once typos are corrected, and those that match only some. */
-export async function findApproximateCandidates(database, tokens, market) {
-  const termLists = await expandFuzzyTerms(database, listTokenTerms(tokens, { allowsTypos: true }));
-  const tokenQueries = createTokenQueries(tokens, termLists);
-  const filters = [createConjunction(tokenQueries), ...tokenQueries];
-  return selectCandidates(database, { filters, tokenQueries, market });
+  const fuzzyTerms = listTokenTerms(tokens, { allowsTypos: true });
+  const fuzzyQueries = createTokenQueries(tokens, await expandFuzzyTerms(database, fuzzyTerms));
+  yield selectCandidates(database, [createConjunction(fuzzyQueries)], market);
+
+  if (fuzzyQueries.length > 0) {
+    yield selectCandidates(database, fuzzyQueries, market);
+  }
 }
