@@ -1,1 +1,5 @@
-export const savingsRoutes = [];
+import { GoalEditorScreen } from './GoalEditorScreen';
+
+export const savingsRoutes = [
+  { name: 'GoalEditor', component: GoalEditorScreen, options: { animation: 'slide_from_bottom' } },
+];
