@@ -1,1 +1,5 @@
-export const cravingRoutes = [];
+import { CravingResetScreen } from './CravingResetScreen';
+
+export const cravingRoutes = [
+  { name: 'CravingReset', component: CravingResetScreen, options: { animation: 'fade' } },
+];

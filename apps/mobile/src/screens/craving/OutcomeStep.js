@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { AppText, Button } from '../../components/common';
+import { useHaptics } from '../../hooks/useHaptics';
+import { RESET_DURATION_S } from '../../utils/breathing';
+import { BreathingRing } from './BreathingRing';
+import { ResetFrame } from './ResetFrame';
+
+export function OutcomeStep({ onResisted, onNotPassed, onClose }) {
+  const playHaptic = useHaptics();
+
+  useEffect(() => {
+    playHaptic('success');
+    AccessibilityInfo.announceForAccessibility('Time is up. Passed?');
+  }, [playHaptic]);
+
+  const footer = (
+    <>
+      <Button label="Yes" onPress={onResisted} />
+      <Button label="No" variant="secondary" onPress={onNotPassed} />
+    </>
+  );
+
+  return (
+    <ResetFrame footer={footer} onClose={onClose}>
+      <BreathingRing elapsedS={RESET_DURATION_S}>
+        <AppText variant="display" role="heading">
+          Passed?
+        </AppText>
+      </BreathingRing>
+      <AppText tone="softInk" align="center">
+        Either answer is fine.
+      </AppText>
+    </ResetFrame>
+  );
+}
