@@ -1,0 +1,11 @@
+/** Returns the attributes that make an element open `url`. An inner link wins over an outer one. */
+export function getLinkAttributes(url, onOpenUrl) {
+  if (!url) return {};
+  return {
+    role: 'link',
+    onClick(event) {
+      event.stopPropagation();
+      onOpenUrl(url);
+    },
+  };
+}

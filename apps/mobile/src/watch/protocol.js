@@ -1,0 +1,65 @@
+// The messages exchanged with the watch. `targets/watch/Model/Messages.swift` is the other side.
+import { getDrinkTitle } from '@dwindle/catalog';
+import { validateWatchAction } from '@dwindle/schemas';
+
+export const PROTOCOL_VERSION = 1;
+
+// Twice the watch's maximum batch size, so that a whole batch is always confirmed.
+const MAX_CONFIRMED_IDS = 200;
+
+/** Returns the valid actions in `json`. The others are not confirmed, so the watch keeps them. */
+export function parseActionBatch(json) {
+  let batch;
+  try {
+    batch = JSON.parse(json);
+  } catch {
+    return [];
+  }
+  if (batch?.version !== PROTOCOL_VERSION || !Array.isArray(batch.actions)) return [];
+  return batch.actions.filter(action => validateWatchAction(action));
+}
+
+function listConfirmedIds(watchReceipts) {
+  return [...watchReceipts]
+    .sort((first, second) => (first.at < second.at ? 1 : -1))
+    .slice(0, MAX_CONFIRMED_IDS)
+    .map(receipt => receipt.id);
+}
+
+function pickColors({ backdrop, action, onAction, card, line, ink, softInk, link, green }) {
+  return { backdrop, action, onAction, card, line, ink, softInk, link, green: green.fill };
+}
+
+function pickDay({ day, week, usage, share, streak, daysFree }) {
+  return {
+    day,
+    weekIndex: week.index,
+    used: week.used,
+    quota: week.quota,
+    usage,
+    share,
+    streak,
+    daysFree,
+  };
+}
+
+/** `records` must be stored already: the watch forgets each action that the state confirms. */
+export function serializeWatchState(snapshot, { plan, settings, watchReceipts }) {
+  const { favorite } = snapshot;
+  return JSON.stringify({
+    version: PROTOCOL_VERSION,
+    plan: plan && {
+      id: plan.id,
+      dayStartHour: snapshot.dayStartHour,
+      haptics: settings.haptics,
+      favorite: favorite && {
+        id: favorite.id,
+        title: getDrinkTitle(favorite),
+        caffeineMg: favorite.caffeineMg,
+      },
+      colors: pickColors(snapshot.colors.dark),
+      days: snapshot.days.map(pickDay),
+    },
+    confirmedIds: listConfirmedIds(watchReceipts),
+  });
+}
