@@ -1,12 +1,6 @@
-const path = require('node:path');
-
-const APP_ID = process.env.DWINDLE_APP_ID ?? 'com.example.dwindle';
-const BACKDROP_COLORS = { light: '#FEE1CF', dark: '#1E130C' };
-
-// Absolute, because the development entry reuses this configuration from another directory.
-function getAssetPath(name) {
-  return path.join(__dirname, 'assets', `${name}.png`);
-}
+const { BACKDROP_COLORS, getAssetPath } = require('./config/assets');
+const { APP_ID, APPLE_TEAM_ID, BUILD_NUMBER } = require('./config/identifiers');
+const { listPlugins } = require('./config/plugins');
 
 module.exports = {
   name: 'Dwindle',
@@ -16,13 +10,31 @@ module.exports = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: getAssetPath('icon'),
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: APPLE_TEAM_ID,
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
+    allowBackup: false,
+    // The project template and libraries add these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: {
       foregroundImage: getAssetPath('adaptive-icon'),
       monochromeImage: getAssetPath('monochrome-icon'),
       backgroundColor: BACKDROP_COLORS.light,
     },
   },
+  plugins: listPlugins(__dirname),
 };
