@@ -6,7 +6,7 @@ import { selectEntitlements } from './useEntitlements';
 /**
  * Returns `runWithPlus(callback)` for a screen. It calls `callback` now if Plus is on. Otherwise it
  * opens the Paywall, and calls it on return if Plus has started. `feature` is the key of the
- * benefit that the Paywall lists first: 'coach', 'goals', 'analytics' or 'themes'.
+ * benefit that the Paywall lists first: 'coach', 'goals', 'analytics', 'themes' or 'widgets'.
  */
 export function usePlusGate(feature) {
   const navigation = useNavigation();

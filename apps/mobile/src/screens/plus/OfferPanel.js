@@ -22,6 +22,7 @@ function PriceLoader() {
 
 /** The store's price and the purchase button. `request` is the result of `useBillingRequest`. */
 export function OfferPanel({ request }) {
+  const { sendRequest, pendingMethod, outcome } = request;
   const { billing } = useServices();
   const isOnline = useIsOnline();
   // Trial eligibility changes with each purchase, so an offer is never reused.
@@ -30,7 +31,6 @@ export function OfferPanel({ request }) {
     queryFn: () => billing.getOffer(),
     gcTime: 0,
   });
-  const outcome = request.data === 'unlocked' ? undefined : request.data;
 
   if (offerQuery.isPending) return <PriceLoader />;
   if (offerQuery.isError) {
@@ -46,10 +46,10 @@ export function OfferPanel({ request }) {
 
   const offer = offerQuery.data;
   const hasTrial = offer.trialDays !== null;
-  const purchaseMethod = hasTrial ? billing.startTrial : billing.purchase;
+  const purchaseMethod = hasTrial ? 'startTrial' : 'purchase';
 
   async function purchaseOffer() {
-    const result = await request.mutateAsync(purchaseMethod);
+    const result = await sendRequest(purchaseMethod);
     if (result === 'ineligible') await offerQuery.refetch();
   }
 
@@ -66,8 +66,8 @@ export function OfferPanel({ request }) {
       </Column>
       <Button
         label={hasTrial ? `Start ${offer.trialDays}-day free trial` : 'Subscribe'}
-        isLoading={request.isPending && request.variables === purchaseMethod}
-        disabled={request.isPending}
+        isLoading={pendingMethod === purchaseMethod}
+        disabled={pendingMethod !== null}
         onPress={purchaseOffer}
       />
       <AppText variant="caption" tone="softInk" align="center">

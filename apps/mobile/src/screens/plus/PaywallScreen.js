@@ -1,18 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { ListCard, ListRow, Row, Screen, ScreenHeader, TextLink } from '../../components/common';
-import { useServices } from '../../context/ServicesContext';
+import { ListCard, ListRow, Screen, ScreenHeader } from '../../components/common';
 import { useToast } from '../../context/ToastContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useHaptics } from '../../hooks/useHaptics';
 import { getHeadline, listBenefits } from './benefits';
-import { OfferPanel } from './OfferPanel';
+import { PLUS_STATUS_BY_STATE } from './billingTexts';
+import { PaywallFooter } from './PaywallFooter';
 import { PaywallHero } from './PaywallHero';
-import { useBillingRequest } from './useBillingRequest';
 
-/** Closes the screen once Plus is on, whether by a purchase, a restore or a late approval. */
-function useCloseOnUnlock(navigation) {
+// Below this window height, divided by the font scale, a fixed footer would cover the benefits.
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 600;
+
+/** Closes the screen when Plus starts, whether by a purchase, a restore or a late approval. */
+function useCloseOnUnlock(isEnabled) {
+  const navigation = useNavigation();
   const { isPlus, subscriptionState } = useEntitlements();
   const isFocused = useIsFocused();
   const { showToast } = useToast();
@@ -20,50 +24,40 @@ function useCloseOnUnlock(navigation) {
 
   const closePaywall = useEffectEvent(() => {
     playHaptic('success');
-    showToast({
-      message: subscriptionState === 'trial' ? 'Your free trial has started.' : 'Plus is on.',
-    });
+    showToast({ message: `${PLUS_STATUS_BY_STATE[subscriptionState]}.` });
     navigation.goBack();
   });
 
   useEffect(() => {
-    if (isPlus && isFocused) closePaywall();
-  }, [isPlus, isFocused]);
+    if (isEnabled && isPlus && isFocused) closePaywall();
+  }, [isEnabled, isPlus, isFocused]);
 }
 
 export function PaywallScreen({ navigation, route }) {
-  const { billing } = useServices();
-  const request = useBillingRequest();
   const feature = route.params?.feature;
-  const isRestoring = request.isPending && request.variables === billing.restore;
-  useCloseOnUnlock(navigation);
+  const { isPlus, subscriptionState } = useEntitlements();
+  const [hadPlusOnOpen] = useState(isPlus);
+  const { height, fontScale } = useWindowDimensions();
+  useCloseOnUnlock(!hadPlusOnOpen);
 
-  const footer = (
-    <>
-      <OfferPanel request={request} />
-      <Row gap="xl" justify="center" wrap>
-        <TextLink
-          label={isRestoring ? 'Restoring…' : 'Restore purchases'}
-          disabled={request.isPending}
-          onPress={() => request.mutateAsync(billing.restore)}
-        />
-        <TextLink label="Terms" onPress={() => navigation.navigate('Terms')} />
-        <TextLink label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-      </Row>
-    </>
-  );
+  const isSubscriber = hadPlusOnOpen && isPlus;
+  const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+  const footer = <PaywallFooter isSubscriber={isSubscriber} />;
 
   return (
     <Screen
       header={<ScreenHeader title="Dwindle Plus" onClose={navigation.goBack} />}
-      footer={footer}
+      footer={isFooterFixed && footer}
     >
-      <PaywallHero headline={getHeadline(feature)} />
+      <PaywallHero
+        headline={isSubscriber ? PLUS_STATUS_BY_STATE[subscriptionState] : getHeadline(feature)}
+      />
       <ListCard>
         {listBenefits(feature).map(({ icon, title, summary }) => (
           <ListRow key={title} icon={icon} title={title} subtitle={summary} />
         ))}
       </ListCard>
+      {!isFooterFixed && footer}
     </Screen>
   );
 }

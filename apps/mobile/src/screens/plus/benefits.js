@@ -23,9 +23,16 @@ const BENEFITS = [
   {
     feature: 'themes',
     icon: 'color-palette-outline',
-    title: 'Extra themes and widgets',
+    title: 'Three more themes',
     summary: 'Lagoon, Berry and Dusk, light or dark',
     headline: 'Make Dwindle look like yours',
+  },
+  {
+    feature: 'widgets',
+    icon: 'grid-outline',
+    title: 'Extra widgets',
+    summary: 'Savings and caffeine at a glance',
+    headline: 'Keep your progress in sight',
   },
 ];
 

@@ -1,3 +1,5 @@
+export const PLUS_STATUS_BY_STATE = { trial: 'Your free trial is on', active: 'Plus is on' };
+
 /** Returns the price with its period, such as '£2.99 a month' or '£7.99 every 3 months'. */
 export function describePrice({ price, period: { unit, count } }) {
   return count === 1 ? `${price} a ${unit}` : `${price} every ${count} ${unit}s`;
