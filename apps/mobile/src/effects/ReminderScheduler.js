@@ -1,3 +1,64 @@
+import { getNextBadge } from '@dwindle/taper';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { useRecords, useSettings, useStore } from '../context/StoreContext';
+import { useAppStateChange } from '../hooks/useAppStateChange';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useProgress } from '../hooks/useProgress';
+import { useOpenLink } from '../navigation/useOpenLink';
+import { applySchedule, planReminders } from '../utils/reminderSchedule';
+
+function storeSchedule(store, schedule) {
+  const storedSchedule = store.getState().deviceValues.reminderSchedule ?? null;
+  if (JSON.stringify(schedule) === JSON.stringify(storedSchedule)) return;
+  // The stored schedule only prevents repeats, so a failed write must not stop the reminders.
+  store.setDeviceValue('reminderSchedule', schedule).catch(() => {});
+}
+
+/** Keeps the scheduled notifications in step with the records, and opens the link of a tapped one. */
 export function ReminderScheduler() {
+  const { notifier, clock } = useServices();
+  const store = useStore();
+  const settings = useSettings();
+  const progress = useProgress();
+  const badges = useRecords('badges');
+  const openLink = useOpenLink();
+  const { permission, refreshPermission } = useNotificationPermission();
+
+  const planId = progress?.plan.id;
+  const nextBadge = progress && getNextBadge(progress, badges);
+
+  const { mutate: enqueueSchedule } = useMutation({
+    mutationFn: schedule => applySchedule(notifier, schedule, clock.getNow()),
+    // Mutations with the same scope run in series.
+    scope: { id: 'reminders' },
+  });
+
+  function syncReminders() {
+    if (permission === undefined) return;
+    const previousSchedule = store.getState().deviceValues.reminderSchedule;
+    const schedule =
+      planId && permission === 'granted'
+        ? planReminders({ planId, settings, nextBadge, previousSchedule, now: clock.getNow() })
+        : null;
+    storeSchedule(store, schedule);
+    enqueueSchedule(schedule);
+  }
+
+  const handleInputChange = useEffectEvent(syncReminders);
+  useEffect(() => {
+    handleInputChange();
+  }, [permission, planId, settings, progress?.today, nextBadge?.day]);
+
+  // The permission and the time zone can both change while the app is in the background.
+  useAppStateChange('active', () => {
+    refreshPermission();
+    syncReminders();
+  });
+
+  useEffect(() => notifier.addTapListener(openLink), [notifier, openLink]);
+
   return null;
 }
