@@ -1,0 +1,29 @@
+import { markNoticeSeen } from './notices';
+
+function getBadgeNoticeId(badge) {
+  return `badge:${badge.days}`;
+}
+
+/** Stores those of `earnedBadges` that are new. A stored badge is never changed or removed. */
+export function awardBadges({ badges }, { earnedBadges, earnedAt }) {
+  const newBadges = earnedBadges
+    .filter(({ days }) => !badges.some(badge => badge.days === days))
+    .map(({ days, earnedDay }) => ({ days, earnedAt, earnedDay }));
+  return newBadges.length === 0 ? null : { set: { badges: [...badges, ...newBadges] } };
+}
+
+/** Returns the badge with the most days, or null if `badges` is empty. */
+export function findHighestBadge(badges) {
+  const maxDays = Math.max(...badges.map(badge => badge.days));
+  return badges.find(badge => badge.days === maxDays) ?? null;
+}
+
+/** Of several badges earned at once, only the highest is celebrated. */
+export function findUncelebratedBadge({ badges, seenNotices }) {
+  const badge = findHighestBadge(badges);
+  return badge && !seenNotices.includes(getBadgeNoticeId(badge)) ? badge : null;
+}
+
+export function markBadgeCelebrated(records, badge) {
+  return markNoticeSeen(records, getBadgeNoticeId(badge));
+}
