@@ -1,0 +1,42 @@
+import { isOverQuota, listPlannedWeeks } from '@dwindle/taper';
+
+const MAX_STEP_COUNT = 16;
+
+function getHeadline({ currentStreak, badgeDays }) {
+  if (currentStreak > 0) return { count: currentStreak, label: 'day streak' };
+  return { count: badgeDays, label: badgeDays === 1 ? 'badge day' : 'badge days' };
+}
+
+function describeReduction({ plan, currentWeek }, { formatCans, formatNumber }) {
+  const baseline = `${formatCans(plan.baselinePerWeek)} a week`;
+  const { quota, adjusted } = currentWeek;
+  // The card claims the current quota only while the person is keeping to it.
+  const isReduced = quota < plan.baselinePerWeek && !adjusted && !isOverQuota(currentWeek);
+  if (!isReduced) return `Stepping down from ${baseline}`;
+  return `From ${baseline} to ${quota === 0 ? 'none' : formatNumber(quota)}`;
+}
+
+/** Returns evenly spaced weeks from the first to the one that reaches the final quota. */
+function listSteps(progress) {
+  const weeks = listPlannedWeeks(progress);
+  const finalQuota = weeks.at(-1).quota;
+  const lastIndex = Math.max(1, weeks.findLastIndex(week => week.quota !== finalQuota) + 1);
+  const stepCount = Math.min(MAX_STEP_COUNT, lastIndex + 1);
+  const maxQuota = Math.max(...weeks.map(week => week.quota));
+
+  return Array.from({ length: stepCount }, (_, stepIndex) => {
+    const week = weeks[Math.round((stepIndex * lastIndex) / (stepCount - 1))];
+    return { fraction: week.quota / maxQuota, isReached: week.index <= progress.currentWeek.index };
+  });
+}
+
+/** Returns the `{ count, label, caption, steps }` of the Share Card. All but `steps` are text. */
+export function getCardContent(progress, formatters) {
+  const { count, label } = getHeadline(progress);
+  return {
+    count: formatters.formatNumber(count),
+    label,
+    caption: describeReduction(progress, formatters),
+    steps: listSteps(progress),
+  };
+}
