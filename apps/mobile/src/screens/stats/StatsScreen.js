@@ -1,3 +1,54 @@
+import { hasEnoughData } from '@dwindle/taper';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Chip, Screen, ScreenHeader, SegmentedControl } from '../../components/common';
+import { TipCard } from '../../components/TipCard';
+import { useRecords } from '../../context/StoreContext';
+import { useFormat } from '../../hooks/useFormat';
+import { useProgress } from '../../hooks/useProgress';
+import { CaffeinePeriodCard } from './caffeine/CaffeinePeriodCard';
+import { NotEnoughData } from './NotEnoughData';
+import { ProgressTiles } from './ProgressTiles';
+import { TopTriggersCard } from './TopTriggersCard';
+import { TotalsCard } from './TotalsCard';
+
+const UNIT_OPTIONS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+];
+
+function StatsHeader() {
+  const navigation = useNavigation();
+  const { formatCount } = useFormat();
+  const badgeCount = useRecords('badges').length;
+
+  return (
+    <ScreenHeader title="Stats">
+      <Chip
+        icon="ribbon-outline"
+        label={badgeCount === 0 ? 'Badges' : formatCount(badgeCount, 'badge')}
+        onPress={() => navigation.navigate('Badges')}
+      />
+    </ScreenHeader>
+  );
+}
+
 export function StatsScreen() {
-  return null;
+  const hasTrends = hasEnoughData(useProgress());
+  const [unit, setUnit] = useState(hasTrends ? 'week' : 'day');
+  const hasChart = hasTrends || unit === 'day';
+
+  return (
+    <Screen isTab header={<StatsHeader />}>
+      <SegmentedControl label="Period" options={UNIT_OPTIONS} value={unit} onChange={setUnit} />
+      {hasChart ? <CaffeinePeriodCard key={unit} unit={unit} /> : <NotEnoughData />}
+      <ProgressTiles />
+      {hasChart && !hasTrends && <NotEnoughData />}
+      <TopTriggersCard />
+      {hasTrends && <TipCard />}
+      <TotalsCard />
+    </Screen>
+  );
 }

@@ -1,0 +1,96 @@
+import { getCaffeinePeriod, getCaffeineTrend, hasEnoughData } from '@dwindle/taper';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  AppText,
+  Card,
+  Column,
+  IconButton,
+  Note,
+  Row,
+  StatusPill,
+} from '../../../components/common';
+import { useRecords } from '../../../context/StoreContext';
+import { useFormat } from '../../../hooks/useFormat';
+import { useProgress } from '../../../hooks/useProgress';
+import { spacing } from '../../../styles';
+import { LIMIT_LEVEL_LABELS } from '../../../utils/limitLevels';
+import { CaffeineChart } from './CaffeineChart';
+import { describeChart, describeIntake, describeRange, describeTotal } from './describePeriod';
+import { listChartBars } from './listChartBars';
+
+function PeriodHeading({ period, onSelectDay }) {
+  const formatters = useFormat();
+
+  return (
+    <Row gap="none" style={styles.heading}>
+      <Column fill accessible>
+        <AppText variant="heading">{describeTotal(period, formatters)}</AppText>
+        <AppText variant="small" tone="softInk">
+          of {formatters.formatMg(period.limitMg)} · {describeRange(period, formatters)}
+        </AppText>
+      </Column>
+      <IconButton
+        isPlain
+        icon="chevron-back"
+        label={`Previous ${period.unit}`}
+        disabled={period.previousDay === null}
+        onPress={() => onSelectDay(period.previousDay)}
+      />
+      <IconButton
+        isPlain
+        icon="chevron-forward"
+        label={`Next ${period.unit}`}
+        disabled={period.nextDay === null}
+        onPress={() => onSelectDay(period.nextDay)}
+      />
+    </Row>
+  );
+}
+
+/** The caffeine of one 'day', 'week' or 'month' (`unit`), with buttons for the earlier ones. */
+export function CaffeinePeriodCard({ unit }) {
+  const formatters = useFormat();
+  const progress = useProgress();
+  const drinkLogs = useRecords('drinkLogs');
+  // Null selects the current period, so the card follows a change of day.
+  const [selectedDay, setSelectedDay] = useState(null);
+
+  const period = getCaffeinePeriod(progress, unit, selectedDay ?? progress.today);
+  const trendPercent = hasEnoughData(progress) ? getCaffeineTrend(progress, period) : null;
+
+  function selectDay(day) {
+    const isCurrentPeriod = getCaffeinePeriod(progress, unit, day).nextDay === null;
+    setSelectedDay(isCurrentPeriod ? null : day);
+  }
+
+  return (
+    <Card gap="xs">
+      <PeriodHeading period={period} onSelectDay={selectDay} />
+      <CaffeineChart
+        bars={listChartBars(period, drinkLogs, formatters)}
+        limitMg={progress.plan.dailyLimitMg}
+        summary={describeChart(period, formatters)}
+      />
+      <Column gap="sm">
+        <Row>
+          <Column fill>
+            <AppText variant="small" tone="softInk">
+              {describeIntake(period, trendPercent, formatters)}
+            </AppText>
+          </Column>
+          <StatusPill label={LIMIT_LEVEL_LABELS[period.level]} tone={period.level} />
+        </Row>
+        {period.hasEstimate && (
+          <Note>Dashed bars are your estimate for the days you were away.</Note>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the last chevron, which has a wide touch target, with the chart's edge.
+  heading: { marginRight: -spacing.md },
+});
