@@ -6,6 +6,7 @@ import Fastify from 'fastify';
 import { createModelClient } from './coach/modelClient.js';
 import { scheduleReportExpiry } from './coach/reportExpiry.js';
 import { createRequestPool } from './db/connection.js';
+import { createBarcodeLoader } from './db/drinks.js';
 import { handleError, handleUnknownRoute } from './errors.js';
 import { AnonymousLogController } from './requestLog.js';
 import { registerCatalogRoutes } from './routes/catalog.js';
@@ -28,6 +29,7 @@ export async function buildApp(config, { logStream } = {}) {
 
   app.decorate('config', config);
   app.decorate('database', createRequestPool(config.DATABASE_URL));
+  app.decorate('barcodeLoader', createBarcodeLoader(app.database));
   app.decorate('modelClient', createModelClient(config));
   app.addHook('onClose', () => app.database.destroy());
   // Otherwise a connection that is busy at shutdown stays open for the whole keep-alive timeout.

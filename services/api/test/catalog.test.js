@@ -108,6 +108,12 @@ describe('GET /catalog/barcode/:code', () => {
     expect((await sendRequest(app, `/catalog/barcode/${code}`)).data).toEqual(expected);
   });
 
+  test('gives each of several concurrent lookups its own result', async () => {
+    const barcodes = [IMPORTED_DRINK.barcode, '5060517886006', '0070847811169'];
+    const drinks = await app.barcodeLoader.loadMany(barcodes);
+    expect(drinks).toMatchObject([{ brand: 'Zephyrix' }, null, { brand: 'Monster' }]);
+  });
+
   test('answers 404 for an unknown barcode', async () => {
     expect((await sendRequest(app, '/catalog/barcode/5060517886006')).status).toBe(404);
   });

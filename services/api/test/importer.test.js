@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { seedDrinks } from '@dwindle/catalog';
-import { findDrinkByBarcode, replaceSeedDrinks } from '../src/db/drinks.js';
+import { createBarcodeLoader, replaceSeedDrinks } from '../src/db/drinks.js';
 import { prepareDatabase } from '../src/db/prepare.js';
 import { importExportFile } from '../src/import/importer.js';
 import { createTestDatabase } from './support/database.js';
@@ -36,7 +36,7 @@ async function importContent(content, fileName = 'products.csv') {
 }
 
 function findDrink(barcode) {
-  return testDatabase.run(database => findDrinkByBarcode(database, barcode));
+  return testDatabase.run(database => createBarcodeLoader(database).load(barcode));
 }
 
 function listIds(source) {

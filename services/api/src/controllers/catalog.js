@@ -6,15 +6,14 @@ import {
   searchIndexes,
 } from '@dwindle/catalog';
 import { findCandidateLists } from '../db/candidates.js';
-import { findDrinkByBarcode } from '../db/drinks.js';
 import { HttpError } from '../errors.js';
 
 const CACHE_CONTROL = 'public, max-age=3600';
 
-async function findDrinks(database, query, market) {
+async function findDrinks({ database, barcodeLoader }, query, market) {
   const barcode = normalizeBarcode(query);
   if (barcode) {
-    const drink = await findDrinkByBarcode(database, barcode);
+    const drink = await barcodeLoader.load(barcode);
     return drink ? [drink] : [];
   }
   const { tokens } = parseQuery(query);
@@ -33,7 +32,7 @@ async function findDrinks(database, query, market) {
 
 export async function searchDrinks(request, reply) {
   const market = getMarketOfRegion(request.query.market);
-  const drinks = await findDrinks(request.server.database, request.query.q, market);
+  const drinks = await findDrinks(request.server, request.query.q, market);
   reply.header('cache-control', CACHE_CONTROL);
   return drinks;
 }
@@ -43,7 +42,7 @@ export async function getDrinkByBarcode(request, reply) {
   if (!barcode) {
     throw new HttpError(400, 'params/code must have 8, 12 or 13 digits');
   }
-  const drink = await findDrinkByBarcode(request.server.database, barcode);
+  const drink = await request.server.barcodeLoader.load(barcode);
   if (!drink) {
     throw new HttpError(404, 'Unknown barcode.');
   }

@@ -1,4 +1,5 @@
 import { foldText, getSearchText } from '@dwindle/catalog';
+import DataLoader from 'dataloader';
 import { runQuery } from './connection.js';
 import { createTsvector } from './lexemes.js';
 
@@ -58,12 +59,20 @@ export async function upsertImportedDrinks(database, drinks) {
   });
 }
 
-export async function findDrinkByBarcode(database, barcode) {
-  // The name makes pg prepare the statement once for each connection.
+async function selectDrinksByBarcode(database, barcodes) {
   const { rows } = await runQuery(
-    database
-      .raw(`select ${DRINK_COLUMNS} from drinks where barcode = ?`, [barcode])
-      .options({ name: 'find_drink_by_barcode' })
+    database.raw(`select ${DRINK_COLUMNS} from drinks where barcode = any(?)`, [barcodes])
   );
-  return rows[0] ?? null;
+  return barcodes.map(barcode => rows.find(row => row.barcode === barcode) ?? null);
+}
+
+/**
+ * Creates a loader whose `load(barcode)` resolves to the drink or null.
+ * Lookups that arrive in the same event loop iteration share one query.
+ */
+export function createBarcodeLoader(database) {
+  return new DataLoader(barcodes => selectDrinksByBarcode(database, barcodes), {
+    batchScheduleFn: setImmediate,
+    cache: false,
+  });
 }
