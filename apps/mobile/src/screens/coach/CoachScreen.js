@@ -1,3 +1,8 @@
+import { useEntitlements } from '../../hooks/useEntitlements';
+import { CoachChat } from './CoachChat';
+import { LockedCoach } from './LockedCoach';
+
 export function CoachScreen() {
-  return null;
+  const { canUseCoach } = useEntitlements();
+  return canUseCoach ? <CoachChat /> : <LockedCoach />;
 }
