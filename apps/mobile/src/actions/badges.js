@@ -1,12 +1,16 @@
+import { listEarnedBadges } from '@dwindle/taper';
+
 import { markNoticeSeen } from './notices';
 
 function getBadgeNoticeId(badge) {
   return `badge:${badge.days}`;
 }
 
-/** Stores those of `earnedBadges` that are new. A stored badge is never changed or removed. */
-export function awardBadges({ badges }, { earnedBadges, earnedAt }) {
-  const newBadges = earnedBadges
+/** Stores the new badges that `progress` earns. A stored badge is never changed or removed. */
+export function awardBadges({ plan, badges }, { progress, earnedAt }) {
+  // The records may have been deleted or restored since `progress` was derived.
+  if (plan !== progress.plan) return null;
+  const newBadges = listEarnedBadges(progress)
     .filter(({ days }) => !badges.some(badge => badge.days === days))
     .map(({ days, earnedDay }) => ({ days, earnedAt, earnedDay }));
   return newBadges.length === 0 ? null : { set: { badges: [...badges, ...newBadges] } };

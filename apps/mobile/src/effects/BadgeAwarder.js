@@ -1,6 +1,6 @@
-import { hasOpenAbsence, listEarnedBadges } from '@dwindle/taper';
+import { hasOpenAbsence } from '@dwindle/taper';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useState } from 'react';
 
 import { awardBadges, findUncelebratedBadge, markBadgeCelebrated } from '../actions/badges';
 import { useSheets } from '../context/SheetContext';
@@ -9,8 +9,13 @@ import { useCurrentToast } from '../context/ToastContext';
 import { useCanInterrupt } from '../hooks/useCanInterrupt';
 import { useCommit } from '../hooks/useCommit';
 import { useCurrentMoment } from '../hooks/useCurrentMoment';
+import { useDebouncedEffect } from '../hooks/useDebouncedEffect';
 import { useProgress } from '../hooks/useProgress';
 import { BadgeEarnedSheet } from '../screens/badges/BadgeEarnedSheet';
+
+// Leaves time for queued watch logs and a deep link to arrive. It is shorter than the delay of
+// GoalCompleter, so that the two sheets never open together.
+const DEBOUNCE_MS = 400;
 
 function useBadgeStorage() {
   const commit = useCommit();
@@ -22,13 +27,9 @@ function useBadgeStorage() {
   // A badge is permanent, and both an undo and an estimate for an absence can add slip days.
   const canAward = progress !== null && !isUndoOpen && !hasOpenAbsence(activity, progress.today);
 
-  useEffect(() => {
-    if (!canAward) return;
-    commit(awardBadges, {
-      earnedBadges: listEarnedBadges(progress),
-      earnedAt: getCurrentMoment().at,
-    });
-  }, [canAward, progress, commit, getCurrentMoment]);
+  useDebouncedEffect(canAward ? progress : null, DEBOUNCE_MS, () =>
+    commit(awardBadges, { progress, earnedAt: getCurrentMoment().at })
+  );
 }
 
 function useBadgeCelebration() {
@@ -38,18 +39,14 @@ function useBadgeCelebration() {
   const canInterrupt = useCanInterrupt();
   const badge = useStoreState(state => findUncelebratedBadge(state.records));
   // Prevents the sheet from reopening in a loop when the notice cannot be stored.
-  const celebratedBadge = useRef(null);
+  const [shownBadge, setShownBadge] = useState(null);
 
-  const celebrateBadge = useEffectEvent(async () => {
-    celebratedBadge.current = badge;
+  useDebouncedEffect(canInterrupt && badge !== shownBadge ? badge : null, DEBOUNCE_MS, async () => {
+    setShownBadge(badge);
     commit(markBadgeCelebrated, badge);
     const shouldShare = await openSheet(BadgeEarnedSheet, { days: badge.days });
     if (shouldShare) navigation.navigate('ShareCard', { badgeDays: badge.days });
   });
-
-  useEffect(() => {
-    if (canInterrupt && badge !== null && badge !== celebratedBadge.current) celebrateBadge();
-  }, [canInterrupt, badge]);
 }
 
 /** Stores each badge when it is earned, and celebrates it once. */

@@ -17,7 +17,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { corners, spacing } from '../../styles';
 import { BadgeTile } from './BadgeTile';
 
-const TRACK_COLOR = 'rgba(255, 255, 255, 0.45)';
+const TRACK_COLOR = 'rgba(255, 255, 255, 0.5)';
 
 function BadgeDaysCard() {
   const { colors } = useTheme();
@@ -41,7 +41,7 @@ function BadgeDaysCard() {
       <AppText tone="onAction">
         {nextBadge
           ? `Your ${nextBadge.days}-day badge is due on ${formatLongDay(nextBadge.day)}.`
-          : 'A whole year, and still counting.'}
+          : 'All seven badges are yours.'}
       </AppText>
     </ActionGradient>
   );

@@ -1,5 +1,4 @@
 import { BADGE_DAYS, getNextBadge } from '@dwindle/taper';
-import { ScrollView } from 'react-native';
 
 import { AppText, Card, Row, Touchable } from '../../components/common';
 import { useRecords } from '../../context/StoreContext';
@@ -18,7 +17,7 @@ export function BadgePicker({ value, onChange }) {
 
   function renderOption(days) {
     const isEarned = badges.some(badge => badge.days === days);
-    const medal = <Medal days={days} size={40} isPlain isLocked={!isEarned} />;
+    const medal = <Medal days={days} size={38} isPlain isLocked={!isEarned} />;
     if (!isEarned) {
       return (
         <Row key={days} style={styles.option}>
@@ -50,14 +49,9 @@ export function BadgePicker({ value, onChange }) {
           </AppText>
         )}
       </Row>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.options}
-      >
+      <Row gap="none" justify="space-evenly" wrap style={styles.options}>
         {BADGE_DAYS.map(renderOption)}
-      </ScrollView>
+      </Row>
     </Card>
   );
 }
@@ -65,10 +59,10 @@ export function BadgePicker({ value, onChange }) {
 const useStyles = createStylesHook(colors => ({
   card: { paddingHorizontal: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
   heading: { paddingHorizontal: spacing.lg },
-  options: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.md },
+  options: { paddingHorizontal: spacing.sm },
   option: {
     ...corners.small,
-    width: sizes.touchTarget + 2,
+    width: sizes.touchTarget,
     height: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,7 +12,8 @@ const MIN_STEP_HEIGHT = 8;
 /** The plan's falling steps. `steps` is `[{ fraction, isReached }]`, with fractions from 0 to 1. */
 export function CardSteps({ steps, width }) {
   const gradientId = useId();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const futureColor = isDark ? colors.ink : colors.accent;
   const stride = (VIEW_WIDTH + STEP_GAP) / steps.length;
 
   return (
@@ -38,7 +39,7 @@ export function CardSteps({ steps, width }) {
             width={stride - STEP_GAP}
             height={height + STEP_RADIUS}
             rx={STEP_RADIUS}
-            fill={isReached ? `url(#${gradientId})` : colors.ink}
+            fill={isReached ? `url(#${gradientId})` : futureColor}
             fillOpacity={isReached ? 1 : 0.16}
           />
         );

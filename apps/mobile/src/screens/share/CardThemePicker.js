@@ -1,21 +1,38 @@
-import { StyleSheet, View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
 
-import { Chip, Column, Row } from '../../components/common';
+import { Chip, Icon, Row, Touchable } from '../../components/common';
+import { createStylesHook } from '../../context/ThemeContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { usePlusGate } from '../../hooks/usePlusGate';
-import { corners, THEMES } from '../../styles';
+import { corners, sizes, THEMES } from '../../styles';
 
 const APPEARANCE_LABELS = { dark: 'Dark', light: 'Light' };
+
+function ThemeSwatch({ theme, isSelected, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={theme.name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.ring, isSelected && styles.selectedRing]}
+    >
+      <LinearGradient colors={theme.light.action} style={styles.swatch}>
+        {isSelected && <Icon name="checkmark" tone="onAction" />}
+      </LinearGradient>
+    </Touchable>
+  );
+}
 
 export function CardThemePicker({ appearance, themeId, onAppearanceChange, onThemeChange }) {
   const { canUseTheme } = useEntitlements();
   const runWithPlus = usePlusGate('themes');
-  const themeIds = Object.keys(THEMES);
-  const hasAllThemes = themeIds.every(id => canUseTheme(id));
+  const hasAllThemes = Object.keys(THEMES).every(id => canUseTheme(id));
 
   return (
-    <Column gap="sm">
-      <Row wrap>
+    <Row justify="space-between" wrap>
+      <Row role="radiogroup" aria-label="Appearance">
         {Object.entries(APPEARANCE_LABELS).map(([value, label]) => (
           <Chip
             key={value}
@@ -24,31 +41,33 @@ export function CardThemePicker({ appearance, themeId, onAppearanceChange, onThe
             onPress={() => onAppearanceChange(value)}
           />
         ))}
-        {!hasAllThemes && (
-          <Chip icon="lock-closed-outline" label="More themes" onPress={() => runWithPlus()} />
-        )}
       </Row>
-      {hasAllThemes && (
-        <Row wrap role="radiogroup" aria-label="Theme">
-          {themeIds.map(id => (
-            <Chip
+      {hasAllThemes ? (
+        <Row role="radiogroup" aria-label="Theme">
+          {Object.entries(THEMES).map(([id, theme]) => (
+            <ThemeSwatch
               key={id}
-              label={THEMES[id].name}
-              leading={
-                <View style={[styles.swatch, { backgroundColor: THEMES[id].light.accent }]} />
-              }
+              theme={theme}
               isSelected={id === themeId}
               onPress={() => onThemeChange(id)}
-              style={styles.themeChip}
             />
           ))}
         </Row>
+      ) : (
+        <Chip icon="lock-closed-outline" label="More themes" onPress={() => runWithPlus()} />
       )}
-    </Column>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  themeChip: { flexGrow: 1, paddingHorizontal: 8, gap: 6 },
-  swatch: { ...corners.round, width: 12, height: 12 },
-});
+const useStyles = createStylesHook(colors => ({
+  ring: {
+    ...corners.round,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    padding: 3,
+    backgroundColor: colors.card,
+  },
+  selectedRing: { backgroundColor: colors.ink },
+  swatch: { ...corners.round, flex: 1, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -34,12 +34,12 @@ export function StreakCard({ content, badgeDays, width }) {
 
   return (
     <LinearGradient
-      colors={isDark ? colors.deep : [colors.card, colors.backdrop[0]]}
+      colors={isDark ? colors.deep : [colors.card, colors.well]}
       start={{ x: 0.3, y: 0 }}
       end={{ x: 0.7, y: 1 }}
       style={{ width, height: DESIGN_HEIGHT * scale }}
     >
-      <View style={{ position: 'absolute', left, top: 44 * scale }}>
+      <View style={{ position: 'absolute', left, top: 52 * scale }}>
         <CardText fontFamily={fonts.extraBold} fontSize={19 * scale} color={colors.ink}>
           Dwindle
         </CardText>

@@ -1,5 +1,6 @@
 import { isOverQuota, listPlannedWeeks } from '@dwindle/taper';
 
+const MIN_STEP_COUNT = 7;
 const MAX_STEP_COUNT = 16;
 
 function getHeadline({ currentStreak, badgeDays }) {
@@ -16,11 +17,12 @@ function describeReduction({ plan, currentWeek }, { formatCans, formatNumber }) 
   return `From ${baseline} to ${quota === 0 ? 'none' : formatNumber(quota)}`;
 }
 
-/** Returns evenly spaced weeks from the first to the one that reaches the final quota. */
+/** Returns evenly spaced weeks from the first to the final quota. A short plan repeats that quota. */
 function listSteps(progress) {
-  const weeks = listPlannedWeeks(progress);
+  const weeks = listPlannedWeeks(progress, MIN_STEP_COUNT);
   const finalQuota = weeks.at(-1).quota;
-  const lastIndex = Math.max(1, weeks.findLastIndex(week => week.quota !== finalQuota) + 1);
+  const finalIndex = weeks.findLastIndex(week => week.quota !== finalQuota) + 1;
+  const lastIndex = Math.max(MIN_STEP_COUNT - 1, finalIndex);
   const stepCount = Math.min(MAX_STEP_COUNT, lastIndex + 1);
   const maxQuota = Math.max(...weeks.map(week => week.quota));
 

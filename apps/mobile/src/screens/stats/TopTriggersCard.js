@@ -72,5 +72,5 @@ const useStyles = createStylesHook(colors => ({
   label: { width: '34%' },
   track: { ...corners.round, flex: 1, backgroundColor: colors.line },
   bar: { ...corners.round, height: 10, minWidth: 10 },
-  count: { minWidth: 26 },
+  count: { minWidth: 36 },
 }));

@@ -100,6 +100,6 @@ const useStyles = createStylesHook(colors => ({
   cells: { gap: 2 },
   weekday: { width: 32 },
   cell: { flex: 1, height: 22, borderRadius: 3, backgroundColor: colors.well },
-  filledCell: { backgroundColor: colors.link },
+  filledCell: { backgroundColor: colors.accent },
   legend: { width: 48 },
 }));

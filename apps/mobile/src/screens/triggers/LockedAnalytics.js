@@ -63,7 +63,7 @@ export function LockedAnalytics() {
         <ListRow
           icon="shield-checkmark-outline"
           title="How often you resist"
-          subtitle="Which triggers you beat, and which need a plan"
+          subtitle="Which triggers you already beat"
         />
         <ListRow
           icon="sparkles-outline"

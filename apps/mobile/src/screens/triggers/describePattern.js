@@ -18,7 +18,7 @@ export const WEEKDAY_NAMES = [
 
 function describeHours({ fromHour, toHour }, { formatTime }) {
   const [from, to] = [fromHour, toHour].map(hour => formatTime(formatHourAsTime(hour)));
-  return `between ${from} and ${to}`;
+  return `${from} to ${to}`;
 }
 
 /** Returns the most frequent trigger, or null if it is tied or has nothing to be compared with. */

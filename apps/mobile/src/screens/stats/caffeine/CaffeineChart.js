@@ -3,10 +3,11 @@ import { BarChart } from 'react-native-chart-kit/v2';
 
 import { useTheme } from '../../../context/ThemeContext';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
-import { fonts, spacing, typography } from '../../../styles';
+import { fonts, spacing } from '../../../styles';
 import { BarValue, CaffeineBar, ChartLines } from './ChartMarks';
 
 const CHART_HEIGHT = 204;
+const NARROW_CHART_WIDTH = 320;
 // Leaves room above the tallest bar for its value and the limit's label.
 const AXIS_HEADROOM_FACTOR = 1.14;
 // A day of 0 mg is a success, so it still gets a visible bar.
@@ -27,7 +28,7 @@ export function CaffeineChart({ bars, limitMg, summary }) {
     background: colors.card,
     plotBackground: colors.card,
     mutedText: colors.softInk,
-    typography: { fontFamily: fonts.regular, axisLabelSize: typography.caption.fontSize },
+    typography: { fontFamily: fonts.regular, axisLabelSize: width < NARROW_CHART_WIDTH ? 11 : 12 },
   };
 
   // chart-kit has no reference line, so the last bar also draws the lines, on top of all the bars.

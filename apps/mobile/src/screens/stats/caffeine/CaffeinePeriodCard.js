@@ -1,4 +1,4 @@
-import { getCaffeinePeriod, getCaffeineTrend, hasEnoughData } from '@dwindle/taper';
+import { getCaffeinePeriod, getCaffeineTrend } from '@dwindle/taper';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,37 +15,44 @@ import { useRecords } from '../../../context/StoreContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useProgress } from '../../../hooks/useProgress';
 import { spacing } from '../../../styles';
-import { LIMIT_LEVEL_LABELS } from '../../../utils/limitLevels';
 import { CaffeineChart } from './CaffeineChart';
-import { describeChart, describeIntake, describeRange, describeTotal } from './describePeriod';
+import {
+  describeChart,
+  describeIntake,
+  describeRange,
+  describeStatus,
+  describeTotal,
+} from './describePeriod';
 import { listChartBars } from './listChartBars';
 
 function PeriodHeading({ period, onSelectDay }) {
   const formatters = useFormat();
 
   return (
-    <Row gap="none" style={styles.heading}>
-      <Column fill accessible>
-        <AppText variant="heading">{describeTotal(period, formatters)}</AppText>
-        <AppText variant="small" tone="softInk">
-          of {formatters.formatMg(period.limitMg)} · {describeRange(period, formatters)}
-        </AppText>
-      </Column>
-      <IconButton
-        isPlain
-        icon="chevron-back"
-        label={`Previous ${period.unit}`}
-        disabled={period.previousDay === null}
-        onPress={() => onSelectDay(period.previousDay)}
-      />
-      <IconButton
-        isPlain
-        icon="chevron-forward"
-        label={`Next ${period.unit}`}
-        disabled={period.nextDay === null}
-        onPress={() => onSelectDay(period.nextDay)}
-      />
-    </Row>
+    <Column>
+      <Row gap="none" style={styles.totalRow}>
+        <Column fill>
+          <AppText variant="heading">{describeTotal(period, formatters)}</AppText>
+        </Column>
+        <IconButton
+          isPlain
+          icon="chevron-back"
+          label={`Previous ${period.unit}`}
+          disabled={period.previousDay === null}
+          onPress={() => onSelectDay(period.previousDay)}
+        />
+        <IconButton
+          isPlain
+          icon="chevron-forward"
+          label={`Next ${period.unit}`}
+          disabled={period.nextDay === null}
+          onPress={() => onSelectDay(period.nextDay)}
+        />
+      </Row>
+      <AppText variant="small" tone="softInk" style={styles.range}>
+        of {formatters.formatMg(period.limitMg)} · {describeRange(period, formatters)}
+      </AppText>
+    </Column>
   );
 }
 
@@ -58,7 +65,7 @@ export function CaffeinePeriodCard({ unit }) {
   const [selectedDay, setSelectedDay] = useState(null);
 
   const period = getCaffeinePeriod(progress, unit, selectedDay ?? progress.today);
-  const trendPercent = hasEnoughData(progress) ? getCaffeineTrend(progress, period) : null;
+  const trendPercent = getCaffeineTrend(progress, period);
 
   function selectDay(day) {
     const isCurrentPeriod = getCaffeinePeriod(progress, unit, day).nextDay === null;
@@ -80,7 +87,7 @@ export function CaffeinePeriodCard({ unit }) {
               {describeIntake(period, trendPercent, formatters)}
             </AppText>
           </Column>
-          <StatusPill label={LIMIT_LEVEL_LABELS[period.level]} tone={period.level} />
+          <StatusPill {...describeStatus(period, formatters)} />
         </Row>
         {period.hasEstimate && (
           <Note>Dashed bars are your estimate for the days you were away.</Note>
@@ -91,6 +98,7 @@ export function CaffeinePeriodCard({ unit }) {
 }
 
 const styles = StyleSheet.create({
-  // Aligns the last chevron, which has a wide touch target, with the chart's edge.
-  heading: { marginRight: -spacing.md },
+  // The negative margins offset the empty space in the chevrons' touch targets.
+  totalRow: { marginTop: -spacing.sm, marginRight: -spacing.md },
+  range: { marginTop: -spacing.sm, pointerEvents: 'none' },
 });

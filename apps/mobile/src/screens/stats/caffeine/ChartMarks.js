@@ -6,15 +6,14 @@ import { useFormat } from '../../../hooks/useFormat';
 import { fonts, spacing, typography } from '../../../styles';
 
 const MAX_BAR_RADIUS = 8;
-const DASH_PATTERN = '4 4';
 const LEGEND_LINE_LENGTH = 20;
 const { fontSize, lineHeight } = typography.caption;
 
 function getBarPaint({ level, isEstimate }, colors) {
-  if (level === null) return { fill: colors.softInk, fillOpacity: 0.22 };
+  if (level === null) return { fill: colors.line };
   const { fill, tint } = colors[level];
   if (!isEstimate) return { fill };
-  return { fill: tint, stroke: fill, strokeWidth: 1.5, strokeDasharray: '4 3' };
+  return { fill: tint, stroke: fill, strokeDasharray: '4 2' };
 }
 
 export function CaffeineBar({ bar }) {
@@ -36,7 +35,7 @@ export function CaffeineBar({ bar }) {
 export function BarValue({ bar, limitY }) {
   const { colors } = useTheme();
   const { formatNumber } = useFormat();
-  const { caffeineMg, level, isEstimate } = bar.raw;
+  const { caffeineMg, level } = bar.raw;
   if (level === null && caffeineMg === 0) return null;
 
   const wouldCrossLimitLine = bar.y > limitY && bar.y - limitY < lineHeight + spacing.xs;
@@ -49,7 +48,7 @@ export function BarValue({ bar, limitY }) {
       fontSize={fontSize}
       fill={level === null ? colors.softInk : colors.ink}
     >
-      {`${isEstimate ? '~' : ''}${formatNumber(Math.round(caffeineMg))}`}
+      {formatNumber(Math.round(caffeineMg))}
     </Text>
   );
 }
@@ -61,7 +60,7 @@ export function ChartLines({ width, baselineY, limitY, limitMg }) {
   const span = { x1: spacing.lg, x2: width - spacing.lg };
   const legendX = span.x2 - LEGEND_LINE_LENGTH;
   const legendY = lineHeight / 2;
-  const limitPaint = { stroke: colors.softInk, strokeWidth: 1.25, strokeDasharray: DASH_PATTERN };
+  const limitPaint = { stroke: colors.softInk, strokeWidth: 1.25, strokeDasharray: '4 4' };
 
   return (
     <>

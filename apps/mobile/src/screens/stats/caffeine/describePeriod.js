@@ -9,6 +9,18 @@ function describeLevel(level) {
   return LIMIT_LEVEL_LABELS[level].toLowerCase();
 }
 
+function countDaysAtLevel(days, level) {
+  return days.filter(entry => entry.level === level).length;
+}
+
+/** Returns the status `{ label, tone }`. A total within its limit must not hide days over theirs. */
+export function describeStatus({ days, level }, { formatCount }) {
+  const overDayCount = countDaysAtLevel(days, 'red');
+  if (level === 'red' || overDayCount === 0)
+    return { label: LIMIT_LEVEL_LABELS[level], tone: level };
+  return { label: `${formatCount(overDayCount, 'day')} over`, tone: 'red' };
+}
+
 export function describeTotal(period, formatters) {
   return describeAmount(period.caffeineMg, period.hasEstimate, formatters);
 }
@@ -45,10 +57,9 @@ function describeEachDay(days, formatters) {
 }
 
 function describeLevelCounts(days, { formatCount }) {
-  return Object.keys(LIMIT_LEVEL_LABELS).map(level => {
-    const dayCount = days.filter(entry => entry.level === level).length;
-    return `${formatCount(dayCount, 'day')} ${describeLevel(level)}`;
-  });
+  return Object.keys(LIMIT_LEVEL_LABELS).map(
+    level => `${formatCount(countDaysAtLevel(days, level), 'day')} ${describeLevel(level)}`
+  );
 }
 
 /** Returns the chart's summary for screen readers. */
