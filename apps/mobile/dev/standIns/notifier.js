@@ -54,6 +54,15 @@ export function createNotifierStandIn(devState) {
     return getPermission();
   }
 
+  function cancelScheduled() {
+    return devState.setValue('pendingNotifications', []);
+  }
+
+  async function cancelAll() {
+    await cancelScheduled();
+    await devState.setValue('deliveredNotifications', []);
+  }
+
   function addTapListener(listener) {
     function consumeTap() {
       const url = devState.getValue('tappedNotificationUrl');
@@ -74,7 +83,8 @@ export function createNotifierStandIn(devState) {
     scheduleDaily: (time, { skipsToday } = {}) => addPending(createNextCheckIn(time, skipsToday)),
     scheduleMilestone: (date, text) =>
       addPending({ ...createMilestoneContent(text), at: date.toISOString() }),
-    cancelAll: () => devState.setValue('pendingNotifications', []),
+    cancelScheduled,
+    cancelAll,
     addTapListener,
   };
 }

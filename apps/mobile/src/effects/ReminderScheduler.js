@@ -17,7 +17,7 @@ function storeSchedule(store, schedule) {
   store.setDeviceValue('reminderSchedule', schedule).catch(() => {});
 }
 
-/** Keeps the scheduled notifications in step with the records, and opens the link of a tapped one. */
+/** Synchronizes the scheduled notifications with the records, and opens a tapped one's link. */
 export function ReminderScheduler() {
   const { notifier, clock } = useServices();
   const store = useStore();

@@ -6,8 +6,8 @@ import { useAppStateChange } from '../hooks/useAppStateChange';
 import { cacheSubscriptionState } from '../hooks/useEntitlements';
 import { useIsOnline } from '../hooks/useIsOnline';
 
-/** Reads the subscription state from billing. On any doubt the last known state holds. */
-export async function refreshSubscription({ billing, network }, store) {
+/** Reads the subscription state from billing. If that fails, the cached state is kept. */
+async function refreshSubscription({ billing, network }, store) {
   const cachedValue = store.getState().deviceValues.subscription;
   const state = await billing.state().catch(() => null);
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 
 import { useStore } from '../context/StoreContext';
 import { selectEntitlements } from './useEntitlements';
@@ -11,6 +12,7 @@ import { selectEntitlements } from './useEntitlements';
 export function usePlusGate(feature) {
   const navigation = useNavigation();
   const store = useStore();
+  const removeListener = useRef(null);
 
   function hasPlus() {
     return selectEntitlements(store.getState()).isPlus;
@@ -19,8 +21,12 @@ export function usePlusGate(feature) {
   return function runWithPlus(callback) {
     if (hasPlus()) return callback?.();
 
-    const removeListener = navigation.addListener('focus', () => {
-      removeListener();
+    // A double tap must not register the callback twice.
+    removeListener.current?.();
+    const stackNavigation = navigation.getParent() ?? navigation;
+    removeListener.current = stackNavigation.addListener('state', ({ data }) => {
+      if (data.state.routes.some(route => route.name === 'Paywall')) return;
+      removeListener.current();
       if (hasPlus()) callback?.();
     });
     return navigation.navigate('Paywall', { feature });

@@ -75,8 +75,12 @@ function scheduleMilestone(date, text) {
   return scheduleNotification(createMilestoneContent(text), { type: TriggerType.DATE, date });
 }
 
+function cancelScheduled() {
+  return Notifications.cancelAllScheduledNotificationsAsync();
+}
+
 async function cancelAll() {
-  await Notifications.cancelAllScheduledNotificationsAsync();
+  await cancelScheduled();
   await Notifications.dismissAllNotificationsAsync();
 }
 
@@ -99,7 +103,7 @@ function addTapListener(listener) {
  * - `requestPermission()` shows the system's dialog, and resolves with the same values;
  * - `scheduleDaily(time, { skipsToday })` repeats the check-in at 'HH:mm' local time;
  * - `scheduleMilestone(date, text)` schedules the milestone alert for a future Date;
- * - `cancelAll()` removes the scheduled and the delivered notifications;
+ * - `cancelScheduled()` removes the pending notifications, and `cancelAll()` the delivered ones too;
  * - `addTapListener(listener)` passes the link of each tapped notification to the listener,
  *   including the one that launched the app, and returns `unsubscribe`.
  */
@@ -112,6 +116,7 @@ export function createNotifier() {
     requestPermission,
     scheduleDaily,
     scheduleMilestone,
+    cancelScheduled,
     cancelAll,
     addTapListener,
   };

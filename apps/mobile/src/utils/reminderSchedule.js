@@ -65,9 +65,13 @@ export function planReminders({ planId, settings, nextBadge, previousSchedule, n
 
 /** Replaces the notifications of `notifier` with those of `schedule`, which may be null. */
 export async function applySchedule(notifier, schedule, now) {
-  const { checkIn, milestone } = schedule ?? {};
+  if (schedule === null) {
+    await notifier.cancelAll();
+    return;
+  }
 
-  await notifier.cancelAll();
+  const { checkIn, milestone } = schedule;
+  await notifier.cancelScheduled();
   if (checkIn) {
     const { day, time } = createMoment(now);
     const skipsToday = checkIn.skippedDay === day && checkIn.time > time;

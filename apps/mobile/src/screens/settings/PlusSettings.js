@@ -4,26 +4,31 @@ import { ListCard, ListRow, SectionHeader } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
-import { PLUS_STATUS_BY_STATE } from '../plus/billingTexts';
-import { OutcomeNotice } from '../plus/OutcomeNotice';
+import { describeOutcome, PLUS_STATUS_BY_STATE } from '../plus/billingTexts';
 import { useBillingRequest } from '../plus/useBillingRequest';
 
 const STATUS_ROW_BY_STATE = {
-  none: { title: 'Get Plus', subtitle: 'The Coach, analytics, goals and themes' },
+  none: { title: 'Get Plus', subtitle: 'The Coach, analytics and more' },
   trial: { title: PLUS_STATUS_BY_STATE.trial, subtitle: 'See what is included' },
   active: { title: PLUS_STATUS_BY_STATE.active, subtitle: 'See what is included' },
-  expired: { title: 'Plus has ended', subtitle: 'Nothing was deleted. Rejoin any time.' },
+  expired: { title: 'Plus has ended', subtitle: 'Nothing of yours was deleted' },
 };
 
 export function PlusSettings() {
   const navigation = useNavigation();
   const { billing, systemSettings } = useServices();
   const { isPlus, subscriptionState } = useEntitlements();
-  const { sendRequest, pendingMethod, outcome } = useBillingRequest();
+  const { sendRequest, pendingMethod } = useBillingRequest();
   const { showToast } = useToast();
 
   async function restorePurchases() {
-    if ((await sendRequest('restore')) === null) showToast({ message: 'Plus is restored.' });
+    const outcome = await sendRequest('restore');
+    if (outcome === null) {
+      showToast({ message: 'Plus is restored.' });
+      return;
+    }
+    const { title, message } = describeOutcome(outcome, billing.storeName);
+    showToast({ message: `${title}. ${message}`, isError: true });
   }
 
   return (
@@ -49,7 +54,6 @@ export function PlusSettings() {
           onPress={restorePurchases}
         />
       </ListCard>
-      {outcome && <OutcomeNotice code={outcome} />}
     </>
   );
 }

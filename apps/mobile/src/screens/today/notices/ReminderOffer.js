@@ -45,7 +45,7 @@ export function ReminderOffer() {
     <NoticeCard
       icon="notifications-outline"
       title="Want a gentle nudge?"
-      message={`One check-in a day at ${formatTime(checkInTime)}, and a note when you earn a badge. Nothing else.`}
+      message={`A daily check-in at ${formatTime(checkInTime)}, and badge alerts.`}
       onDismiss={dismissOffer}
     >
       <Button label="Turn on reminders" variant="inverse" onPress={acceptOffer} />
