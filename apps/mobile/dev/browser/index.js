@@ -13,6 +13,7 @@ import { prepareBarcodeDecoder } from './barcodeDecoder';
 import { BrowserTimeInput } from './BrowserTimeInput';
 import { createBrowserFiles } from './files';
 import { createBrowserPhotoPicker } from './photoPicker';
+import { createBrowserPhotos } from './photos';
 import { createBrowserSharing } from './sharing';
 
 export function createBrowserServices(devState) {
@@ -27,6 +28,7 @@ export function createBrowserServices(devState) {
     network: createNetworkStandIn(devState),
     notifier: createNotifierStandIn(devState),
     photoPicker: createBrowserPhotoPicker(),
+    photos: createBrowserPhotos(),
     sharing: createBrowserSharing(),
     systemSettings: createSystemSettingsStandIn(),
     TimeInput: BrowserTimeInput,

@@ -1,6 +1,6 @@
 import { clampDayToPlan, getPriceOn, roundMoney } from '@dwindle/taper';
 
-import { createStoredDrink } from './storedDrink';
+import { includeDrink } from './storedDrink';
 
 /** Returns a drink log. Its caffeine and cost are snapshots, so later corrections leave it alone. */
 export function createDrinkLog(plan, input) {
@@ -35,8 +35,8 @@ export function findLog(records, id) {
 /** Adds a log, and copies its drink into the records if this is the drink's first use. */
 export function logDrink(records, input) {
   const put = { drinkLogs: [createDrinkLog(records.plan, input)] };
-  if (records.drinks.some(drink => drink.id === input.drink.id)) return { put };
-  return { put, set: { drinks: [...records.drinks, createStoredDrink(input.drink)] } };
+  const drinks = includeDrink(records.drinks, input.drink);
+  return drinks === records.drinks ? { put } : { put, set: { drinks } };
 }
 
 export function editLog(records, { id, ...edits }) {

@@ -20,6 +20,7 @@ function sampleSteps(steps) {
 /** Returns how many bars, counted from the first, are wide enough to show their quota. */
 function countLeadingLabels(bars) {
   if (bars.length <= MAX_LABELLED_BAR_COUNT) return bars.length;
+  if (bars.some(bar => bar.isLabelled)) return 0;
   const areShort = bars.slice(0, LEADING_LABEL_COUNT).every(bar => String(bar.quota).length <= 2);
   return areShort && bars.length <= 2 * MAX_LABELLED_BAR_COUNT ? LEADING_LABEL_COUNT : 1;
 }
@@ -32,7 +33,7 @@ function Bar({ step, height }) {
 }
 
 /**
- * The falling steps of a plan. `steps` is `[{ quota, caption?, isMuted? }]`.
+ * The falling steps of a plan. `steps` is `[{ quota, caption?, isMuted?, isLabelled? }]`.
  * `maxQuota` sets the scale, so that two charts can share one.
  */
 export function StepsChart({ steps, height = 112, maxQuota, startCaption, endCaption }) {
@@ -49,7 +50,7 @@ export function StepsChart({ steps, height = 112, maxQuota, startCaption, endCap
       <Row align="flex-end" style={{ gap }}>
         {bars.map((step, index) => (
           <Column key={index} fill align="center" gap="xs">
-            {(index < leadingLabelCount || index === bars.length - 1) && (
+            {(step.isLabelled || index < leadingLabelCount || index === bars.length - 1) && (
               <AppText variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.value}>
                 {formatNumber(step.quota)}
               </AppText>
@@ -83,7 +84,7 @@ export function StepsChart({ steps, height = 112, maxQuota, startCaption, endCap
 
 const useStyles = createStylesHook(colors => ({
   bar: { alignSelf: 'stretch', borderRadius: 6 },
-  muted: { backgroundColor: colors.softInk, opacity: 0.22 },
+  muted: { backgroundColor: colors.link, opacity: 0.18 },
   zero: { backgroundColor: colors.green.fill },
   // Wider than a narrow bar, so that the number stays on one line.
   value: { width: 44, maxWidth: 44, textAlign: 'center' },

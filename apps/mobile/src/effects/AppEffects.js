@@ -3,8 +3,10 @@ import { BadgeAwarder } from './BadgeAwarder';
 import { DeepLinkHandler } from './DeepLinkHandler';
 import { GoalCompleter } from './GoalCompleter';
 import { ReminderScheduler } from './ReminderScheduler';
+import { SavingsDecreaseTracker } from './SavingsDecreaseTracker';
 import { SnapshotPublisher } from './SnapshotPublisher';
 import { SubscriptionSync } from './SubscriptionSync';
+import { UnusedPhotoCleaner } from './UnusedPhotoCleaner';
 import { WatchInbox } from './WatchInbox';
 
 /** Work that belongs to no screen. Mounted while the store is ready, with or without a plan. */
@@ -17,6 +19,8 @@ export function AppEffects() {
       <WatchInbox />
       <BadgeAwarder />
       <GoalCompleter />
+      <SavingsDecreaseTracker />
+      <UnusedPhotoCleaner />
       <ReminderScheduler />
       <SnapshotPublisher />
     </>

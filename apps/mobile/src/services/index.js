@@ -10,6 +10,7 @@ import { readLocale } from './locale';
 import { createNetwork } from './network';
 import { createNotifier } from './notifier';
 import { createPhotoPicker } from './photoPicker';
+import { createPhotos } from './photos';
 import { createSharing } from './sharing';
 import { createSystemSettings } from './systemSettings';
 import { TimeInput } from './TimeInput';
@@ -30,6 +31,7 @@ export function createServices(apiUrl) {
     network: createNetwork(),
     notifier: createNotifier(),
     photoPicker: createPhotoPicker(),
+    photos: createPhotos(),
     sharing: createSharing(),
     storage: AsyncStorage,
     systemSettings: createSystemSettings(),

@@ -94,7 +94,7 @@ export const THEMES = {
     name: 'Dusk',
     brand: { action: ['#D9BDFB', '#A5A0F8'], accent: '#7C6FEE', deep: ['#201A3E', '#4A35A0'] },
     light: {
-      backdrop: ['#E2DFFB', '#F2E7FC'],
+      backdrop: ['#E6E3FC', '#F2E7FC'],
       well: '#F3F0FC',
       line: '#E1DCF1',
       ink: '#25213B',

@@ -1,4 +1,3 @@
-import { ML_PER_FLUID_OUNCE } from '@dwindle/catalog';
 import { countDaysBetween } from '@dwindle/taper';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -99,14 +98,8 @@ function createDateFormatters({ regionCode, uses24HourClock }, today) {
  * A date omits its year when it is near `today` or in the same year.
  */
 export function createFormatters(locale, currency, today) {
-  const numberFormatters = createNumberFormatters(locale.languageTag, currency);
-  const { formatNumber } = numberFormatters;
-
-  function formatVolume(sizeMl) {
-    if (locale.regionCode !== 'US') return `${formatNumber(sizeMl)} ml`;
-    // Labels round down to a tenth (250 ml is 8.4 fl oz), and `sizeMl` is itself rounded.
-    return `${formatNumber(Math.floor(((sizeMl + 0.5) * 10) / ML_PER_FLUID_OUNCE) / 10)} fl oz`;
-  }
-
-  return { ...numberFormatters, ...createDateFormatters(locale, today), formatVolume };
+  return {
+    ...createNumberFormatters(locale.languageTag, currency),
+    ...createDateFormatters(locale, today),
+  };
 }

@@ -29,14 +29,6 @@ test.each([
 });
 
 test.each([
-  [250, '8.4 fl oz'],
-  [355, '12 fl oz'],
-  [473, '16 fl oz'],
-])('%d ml reads "%s" in the United States', (sizeMl, expected) => {
-  expect(american.formatVolume(sizeMl)).toBe(expected);
-});
-
-test.each([
   ['2027-11-30', '30 Nov'],
   ['2026-12-30', '30 Dec'],
   ['2026-06-01', '1 Jun 2026'],

@@ -1,4 +1,3 @@
-import { getDrinkTitle } from '@dwindle/catalog';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { CanIcon } from '../../components/CanIcon';
@@ -6,13 +5,7 @@ import { Chip, Note } from '../../components/common';
 import { useDrinkLogging } from '../../components/logging/useDrinkLogging';
 import { useFavoriteDrinks } from '../../hooks/useDrinks';
 import { spacing } from '../../styles';
-
-/** Adds the size when another favourite has the same title. */
-function getChipLabel(drink, favorites) {
-  const title = getDrinkTitle(drink);
-  const isAmbiguous = favorites.some(other => other !== drink && getDrinkTitle(other) === title);
-  return isAmbiguous ? `${title} ${drink.sizeMl}` : title;
-}
+import { getChipLabel } from '../../utils/drinkLabel';
 
 export function FavoriteChips() {
   const favorites = useFavoriteDrinks();
