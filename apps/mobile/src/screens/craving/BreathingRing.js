@@ -11,11 +11,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
+import { AppText } from '../../components/common';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../styles';
 import { BREATH_DURATION_S, BREATH_PHASES, RESET_DURATION_S } from '../../utils/breathing';
 
 const MAX_SIZE = 324;
+const COMPACT_SIZE = 300;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
 const VIEW_BOX = `0 0 ${MAX_SIZE} ${MAX_SIZE}`;
 const CENTER = { cx: MAX_SIZE / 2, cy: MAX_SIZE / 2 };
 const ARC = { ...CENTER, r: 159, strokeWidth: 4, fill: 'none' };
@@ -91,17 +94,24 @@ function BreathCircle({ seconds }) {
   );
 }
 
-/** The breathing circle inside an arc that shows `elapsedS` of the reset, around `children`. */
-export function BreathingRing({ elapsedS, children }) {
+/** The breathing circle inside an arc that shows `elapsedS` of the reset, around a `title`. */
+export function BreathingRing({ elapsedS, title, countdownS }) {
   const { width, height } = useWindowDimensions();
   const seconds = useContinuousSeconds(elapsedS);
-  const size = Math.min(MAX_SIZE, width - 2 * spacing.xxl, height * 0.42);
+  const size = Math.min(MAX_SIZE, width - 2 * spacing.xxl, height * MAX_WINDOW_HEIGHT_FRACTION);
 
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <ProgressArc seconds={seconds} />
       <BreathCircle seconds={seconds} />
-      {children}
+      <AppText variant={size < COMPACT_SIZE ? 'heading' : 'title'} role="heading">
+        {title}
+      </AppText>
+      {countdownS !== undefined && (
+        <AppText tone="softInk" aria-hidden>
+          {countdownS}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -59,14 +59,7 @@ export function BreathingStep({ elapsedS, onClose }) {
 
   return (
     <ResetFrame control={<HapticsToggle />} onClose={onClose}>
-      <BreathingRing elapsedS={elapsedS}>
-        <AppText variant="title" role="heading">
-          {label}
-        </AppText>
-        <AppText tone="softInk" aria-hidden>
-          {remainingS}
-        </AppText>
-      </BreathingRing>
+      <BreathingRing elapsedS={elapsedS} title={label} countdownS={remainingS} />
       <Column gap="sm">
         <AppText variant="heading" align="center" role="timer" style={styles.timer}>
           {formatRemainingTime(elapsedS)}

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { saveSlippedCraving, undoSlippedCraving } from '../../actions/cravings';
 import { createDrinkLog } from '../../actions/logs';
 import { CanIcon } from '../../components/CanIcon';
-import { Button, Chip } from '../../components/common';
+import { Button, Chip, Divider } from '../../components/common';
 import { SlipSheet } from '../../components/logging/SlipSheet';
 import { useRecords } from '../../context/StoreContext';
 import { useCurrentMoment } from '../../hooks/useCurrentMoment';
@@ -70,7 +70,7 @@ export function CravingSlipSheet({ craving, onClose }) {
       secondaryButton={
         <Button
           label="I haven’t had one: breathe again"
-          variant="secondary"
+          variant="plain"
           onPress={() => onClose('restart')}
         />
       }
@@ -84,6 +84,7 @@ export function CravingSlipSheet({ craving, onClose }) {
           onSelect={setDrink}
         />
       )}
+      <Divider />
     </SlipSheet>
   );
 }

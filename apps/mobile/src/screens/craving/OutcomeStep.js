@@ -24,11 +24,7 @@ export function OutcomeStep({ onResisted, onNotPassed, onClose }) {
 
   return (
     <ResetFrame footer={footer} onClose={onClose}>
-      <BreathingRing elapsedS={RESET_DURATION_S}>
-        <AppText variant="display" role="heading">
-          Passed?
-        </AppText>
-      </BreathingRing>
+      <BreathingRing elapsedS={RESET_DURATION_S} title="Passed?" />
       <AppText tone="softInk" align="center">
         Either answer is fine.
       </AppText>

@@ -1,9 +1,12 @@
+import { StyleSheet } from 'react-native';
+
 import { saveCraving } from '../../actions/cravings';
-import { AppText, Button, Column, IconCircle } from '../../components/common';
+import { AppText, Button, Column, IconCircle, Row, StatusPill } from '../../components/common';
 import { TriggerChips } from '../../components/TriggerChips';
 import { useStoreState } from '../../context/StoreContext';
 import { useCommit } from '../../hooks/useCommit';
 import { useSkip, useSkipAmountText } from '../../hooks/useSkip';
+import { sizes } from '../../styles';
 import { ResetFrame } from './ResetFrame';
 
 /** Records at most one skip, under `skipId`. An undo makes the offer available again. */
@@ -13,13 +16,11 @@ function SkipOffer({ skipId }) {
   const isCounted = useStoreState(state => state.records.skips.some(skip => skip.id === skipId));
 
   if (isCounted || amountText === null) {
+    const label = isCounted ? 'Counted as a skipped can' : 'Today’s usual cans are all counted';
     return (
-      <Button
-        label={isCounted ? 'Counted as a skipped can' : 'Today’s usual cans are all counted'}
-        icon="checkmark"
-        variant="secondary"
-        disabled
-      />
+      <Row justify="center" style={styles.skipStatus}>
+        <StatusPill label={label} icon="checkmark" tone="green" />
+      </Row>
     );
   }
 
@@ -44,7 +45,7 @@ export function ResistedStep({ craving, onClose }) {
   return (
     <ResetFrame footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
       <Column gap="sm" align="center">
-        <IconCircle icon="leaf" tone="green" size={72} />
+        <IconCircle icon="leaf" tone="green" size={56} />
         <AppText variant="title" align="center" role="heading">
           You rode it out.
         </AppText>
@@ -57,3 +58,7 @@ export function ResistedStep({ craving, onClose }) {
     </ResetFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  skipStatus: { minHeight: sizes.control },
+});

@@ -23,7 +23,7 @@ function ForecastRow({ label, dayCount, emptyText, icon, tone }) {
   return (
     <Row gap="md" accessible style={styles.row}>
       <IconCircle icon={icon} tone={tone} />
-      <Row justify="space-between" wrap style={styles.texts}>
+      <Row gap="xs" justify="space-between" wrap style={styles.texts}>
         <AppText>{label}</AppText>
         {dayCount === null ? (
           <AppText variant="small" tone="softInk">
@@ -60,5 +60,5 @@ export function ForecastCard({ forecast }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  texts: { flex: 1, rowGap: 0 },
+  texts: { flex: 1 },
 });

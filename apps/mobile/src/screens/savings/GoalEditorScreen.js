@@ -1,4 +1,4 @@
-import { isGoalCompleted } from '@dwindle/taper';
+import { deriveGoals, forecastActiveGoal, isGoalCompleted } from '@dwindle/taper';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -6,16 +6,21 @@ import { Button, ListCard, Screen, ScreenHeader, SwitchRow } from '../../compone
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormat } from '../../hooks/useFormat';
 import { useGoals } from '../../hooks/useGoals';
+import { useProgress } from '../../hooks/useProgress';
+import { ForecastCard } from './ForecastCard';
 import { GoalAmountField } from './GoalAmountField';
 import { GoalNameField } from './GoalNameField';
 import { GoalPhotoField } from './GoalPhotoField';
 import { useGoalForm } from './useGoalForm';
 import { useGoalMutations } from './useGoalMutations';
 
-/** Returns what `goal` (null for a new goal) would hold with an unlimited target. */
-function getAvailableAmount(goal, { activeGoal, surplus }) {
-  const savedAmount = goal?.savedAmount ?? 0;
-  return goal === activeGoal ? savedAmount + surplus : savedAmount;
+/** Previews the dates of an active goal with `targetAmount`. */
+function DraftForecast({ targetAmount, goals }) {
+  const progress = useProgress();
+  const draftGoal = { id: 'draft', targetAmount, active: true };
+  const inactiveGoals = goals.filter(goal => !goal.active);
+  const allocation = deriveGoals([...inactiveGoals, draftGoal], progress.saved);
+  return <ForecastCard forecast={forecastActiveGoal(progress, allocation)} />;
 }
 
 function ActivationField({ control, activeGoal }) {
@@ -39,6 +44,8 @@ export function GoalEditorScreen({ navigation, route }) {
   const [allocation] = useState(useGoals());
   const goal = allocation.goals.find(({ id }) => id === route.params?.goalId) ?? null;
   const isCompleted = goal !== null && isGoalCompleted(goal);
+  const isActive = goal ? goal.active : allocation.activeGoal === null;
+  const availableAmount = (goal?.savedAmount ?? 0) + (isActive ? allocation.surplus : 0);
 
   const form = useGoalForm(goal);
   const disableGuard = useDiscardGuard(form.isDirty);
@@ -63,10 +70,11 @@ export function GoalEditorScreen({ navigation, route }) {
       footer={<Button label="Save goal" onPress={() => form.submitForm(saveAndClose)} />}
     >
       <GoalNameField form={form} />
-      {!isCompleted && (
-        <GoalAmountField form={form} availableAmount={getAvailableAmount(goal, allocation)} />
-      )}
+      {!isCompleted && <GoalAmountField form={form} availableAmount={availableAmount} />}
       <GoalPhotoField control={form.control} />
+      {isActive && form.targetAmount !== null && (
+        <DraftForecast targetAmount={form.targetAmount} goals={allocation.goals} />
+      )}
       {!goal && allocation.activeGoal && (
         <ActivationField control={form.control} activeGoal={allocation.activeGoal} />
       )}

@@ -57,7 +57,7 @@ export function GoalReachedSheet({ goal, onClose }) {
     <Sheet label="Goal reached" footer={footer} onClose={onClose}>
       <Celebration
         title="You got there!"
-        message={`${formatMoney(goal.targetAmount)} for ${goal.name}, all from cans you did not buy.`}
+        message={`${formatMoney(goal.targetAmount)} for ${goal.name}.\nAll from cans you did not buy.`}
       >
         <GoalPhoto goal={goal} fallback={<SavingsJar fraction={1} />} style={styles.photo} />
       </Celebration>

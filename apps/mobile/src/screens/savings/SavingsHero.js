@@ -35,6 +35,7 @@ function AmountWithJar({ title, amount, caption, fraction }) {
           {title}
         </AppText>
         <AnimatedNumber
+          testID="hero-amount"
           value={amount}
           formatValue={formatMoney}
           variant={getAmountVariant(formatMoney(amount))}

@@ -67,7 +67,7 @@ export function SavingsScreen() {
     <ScreenHeader title="Savings">
       {activeGoal && (
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={`Edit ${activeGoal.name}`}
           onPress={() => openGoalEditor(activeGoal.id)}
         />
