@@ -8,17 +8,18 @@ const COLLAPSED_COUNT = 3;
 export function ExpandableList({ items, pluralName, renderItem }) {
   const [isExpanded, setIsExpanded] = useState(false);
   // The link takes a row of its own, so it never replaces a single item.
-  const isCollapsed = !isExpanded && items.length > COLLAPSED_COUNT + 1;
-  const visibleItems = isCollapsed ? items.slice(0, COLLAPSED_COUNT) : items;
+  const isCollapsible = items.length > COLLAPSED_COUNT + 1;
+  const visibleItems = isCollapsible && !isExpanded ? items.slice(0, COLLAPSED_COUNT) : items;
 
   return (
     <ListCard>
       {visibleItems.map(renderItem)}
-      {isCollapsed && (
+      {isCollapsible && (
         <TextLink
-          label={`Show all ${items.length} ${pluralName}`}
+          label={isExpanded ? `Show fewer ${pluralName}` : `Show all ${items.length} ${pluralName}`}
           variant="bodyStrong"
-          onPress={() => setIsExpanded(true)}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
     </ListCard>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, Row } from '../../components/common';
 import { StepsChart } from '../../components/StepsChart';
 import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../styles';
 import { describeTarget } from './describeTarget';
 
 const CHART_HEIGHT = 72;
@@ -26,15 +27,16 @@ function PlanColumn({ title, progress, maxQuota, isMuted = false }) {
   const [thisWeek, nextWeek] = steps.map(({ quota }) => formatters.formatNumber(quota));
 
   return (
-    <Column fill gap="xs" role="group" aria-label={title}>
+    <Column fill role="group" aria-label={title}>
       <AppText variant="label" tone={isMuted ? 'softInk' : 'link'}>
         {title}
       </AppText>
       <Column style={styles.chart}>
         <StepsChart steps={steps} height={CHART_HEIGHT} maxQuota={maxQuota} />
       </Column>
-      <AppText variant="bodyStrong">
-        {thisWeek}, then {nextWeek}
+      <AppText variant="bodyStrong">{thisWeek} this week</AppText>
+      <AppText variant="small" tone="softInk">
+        {nextWeek} next week
       </AppText>
       <AppText variant="small" tone="softInk">
         {describeOutcome(progress, formatters)}
@@ -58,5 +60,9 @@ export function PlanComparison({ progress, preview }) {
 
 const styles = StyleSheet.create({
   // A fixed height puts both charts on one baseline.
-  chart: { height: CHART_HEIGHT + CHART_LABEL_HEIGHT, justifyContent: 'flex-end' },
+  chart: {
+    height: CHART_HEIGHT + CHART_LABEL_HEIGHT,
+    marginVertical: spacing.xs,
+    justifyContent: 'flex-end',
+  },
 });

@@ -13,9 +13,11 @@ function listChartSteps(progress, finishWeek) {
   const weeks = listPlannedWeeks(progress).slice(0, finishWeek.index + 1);
   if (progress.isAtTarget) return weeks;
   const currentIndex = progress.currentWeek.index;
-  return weeks
-    .slice(Math.max(0, currentIndex - MAX_PAST_BAR_COUNT))
-    .map(week => ({ ...week, isMuted: week.index < currentIndex }));
+  return weeks.slice(Math.max(0, currentIndex - MAX_PAST_BAR_COUNT)).map(week => ({
+    ...week,
+    isMuted: week.index < currentIndex,
+    isLabelled: week.index === currentIndex,
+  }));
 }
 
 export function PlanSummary({ progress }) {

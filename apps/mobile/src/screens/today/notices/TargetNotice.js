@@ -1,37 +1,29 @@
-import { getFinishWeek } from '@dwindle/taper';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../../components/common';
-import { useFormat } from '../../../hooks/useFormat';
-import { useProgress } from '../../../hooks/useProgress';
+import { useSheets } from '../../../context/SheetContext';
 import { NoticeCard } from './NoticeCard';
+import { TargetSheet } from './TargetSheet';
 
 export function TargetNotice({ onDismiss }) {
   const navigation = useNavigation();
-  const progress = useProgress();
-  const { formatCans, formatCount, formatMoney, formatNumber } = useFormat();
-  const { plan, schedule, saved } = progress;
+  const { openSheet } = useSheets();
 
-  // A schedule that began after a relapse can start, and even end, above the baseline.
-  const start = formatCans(Math.max(plan.baselinePerWeek, schedule.basePerWeek));
-  const target = schedule.goalType === 'stop' ? 'none' : formatNumber(schedule.targetPerWeek);
-  const duration = formatCount(getFinishWeek(progress).index, 'week');
-  const savings = saved > 0 ? `, with ${formatMoney(saved)} kept` : '';
+  async function showCelebration() {
+    const result = await openSheet(TargetSheet);
+    if (result?.shouldShare) navigation.navigate('ShareCard');
+    await onDismiss();
+  }
 
   return (
     <NoticeCard
       isHighlighted
       icon="trophy"
       title="You reached your goal"
-      message={`From ${start} a week to ${target} in ${duration}${savings}. You did that one step at a time.`}
+      message="That was the last step down. From here, it is about keeping it."
       onDismiss={onDismiss}
     >
-      <Button
-        icon="share-outline"
-        label="Share it"
-        variant="secondary"
-        onPress={() => navigation.navigate('ShareCard')}
-      />
+      <Button label="See how far you came" variant="secondary" onPress={showCelebration} />
     </NoticeCard>
   );
 }
