@@ -4,7 +4,8 @@ import { useSheets } from '../../context/SheetContext';
 import { useSettings } from '../../context/StoreContext';
 import { useCommit } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
-import { DayStartSheet, getTimeOfHour } from './DayStartSheet';
+import { formatHourAsTime } from '../../utils/hours';
+import { DayStartSheet } from './DayStartSheet';
 
 export function DaySettings() {
   const settings = useSettings();
@@ -24,7 +25,7 @@ export function DaySettings() {
         <ListRow
           icon="sunny-outline"
           title="Day starts at"
-          value={formatTime(getTimeOfHour(settings.dayStartHour))}
+          value={formatTime(formatHourAsTime(settings.dayStartHour))}
           onPress={chooseDayStart}
         />
         <TimeField

@@ -3,12 +3,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Note, Row, Sheet } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useFormat } from '../../hooks/useFormat';
+import { formatHourAsTime } from '../../utils/hours';
 
 const HOURS = [...Array(24).keys()];
-
-export function getTimeOfHour(hour) {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
 
 /** Closes with the chosen hour, from 0 to 23. */
 export function DayStartSheet({ selectedHour, onClose }) {
@@ -28,7 +25,7 @@ export function DayStartSheet({ selectedHour, onClose }) {
         {HOURS.map(hour => (
           <Chip
             key={hour}
-            label={formatTime(getTimeOfHour(hour))}
+            label={formatTime(formatHourAsTime(hour))}
             isSelected={hour === selectedHour}
             onPress={() => onClose(hour)}
             style={[styles.chip, { flexBasis }]}
