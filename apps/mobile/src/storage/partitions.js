@@ -39,20 +39,26 @@ function findStoredMonth(months, collection, id) {
   );
 }
 
+// The events of one change share a key, so that a single write stores all of them or none.
+function selectMonthForNewEvents(months, entries) {
+  for (const { collection, event } of entries) {
+    const storedMonth = findStoredMonth(months, collection, event.id);
+    if (storedMonth) return storedMonth;
+  }
+  const eventMonths = entries.map(({ event }) => getMonth(event));
+  return eventMonths.sort().at(-1);
+}
+
 function putEvents(months, eventsByCollection) {
   const entries = Object.entries(eventsByCollection).flatMap(([collection, events]) =>
     events.map(event => ({ collection, event }))
   );
-  // The new events of one change share a key, so that one write stores all of them or none.
-  const creationMonth = entries
-    .map(({ event }) => getMonth(event))
-    .sort()
-    .at(-1);
+  const newEventMonth = selectMonthForNewEvents(months, entries);
 
   const nextMonths = { ...months };
   for (const { collection, event } of entries) {
     const storedMonth = findStoredMonth(nextMonths, collection, event.id);
-    const month = storedMonth ?? creationMonth;
+    const month = storedMonth ?? newEventMonth;
     const partition = nextMonths[month] ?? createEmptyEvents();
     const events = storedMonth
       ? partition[collection].map(stored => (stored.id === event.id ? event : stored))
