@@ -87,7 +87,7 @@ export const WIDGET_STATES = [
     '2 left this week',
     '12 days',
   ]),
-  createState('in a new week', timelines.BudgetWidget[2], ['0', 'of 9 cans', 'Week 2']),
+  createState('in a new week', timelines.BudgetWidget[2], ['0', 'of 9 cans', '14 days']),
   createState(
     'over budget',
     createExampleTimelines({ records: createExampleRecords([12]) }).BudgetWidget[0],
@@ -103,7 +103,11 @@ export const WIDGET_STATES = [
     ['Tap to make your plan']
   ),
   createState('past its last day', timelines.BudgetWidget.at(-1), ['Tap to catch up']),
-  createState('showing caffeine', timelines.CaffeineWidget[0], ['160', 'of 400 mg', 'Under limit']),
+  createState('showing caffeine', timelines.CaffeineWidget[0], [
+    '160',
+    'of 400 mg',
+    'Under limit today',
+  ]),
   createState('showing a goal', timelines.SavingsWidget[0], [
     'Headphones',
     '£40.00',
