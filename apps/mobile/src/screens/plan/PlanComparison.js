@@ -9,10 +9,7 @@ import { describeTarget } from './describeTarget';
 
 const CHART_HEIGHT = 72;
 const CHART_LABEL_HEIGHT = 24;
-
-function listRemainingWeeks(progress) {
-  return listPlannedWeeks(progress).slice(progress.currentWeek.index);
-}
+const MIN_FUTURE_WEEK_COUNT = 11;
 
 /** Returns where a plan leads, such as 'Down to zero by 21 Apr'. */
 export function describeOutcome(progress, formatters) {
@@ -21,9 +18,11 @@ export function describeOutcome(progress, formatters) {
   return `Down to ${target} by ${formatters.formatDay(getFinishWeek(progress).startDate)}`;
 }
 
-function PlanColumn({ title, progress, maxQuota, isMuted = false }) {
+function PlanColumn({ title, progress, futureWeekCount, maxQuota, isMuted = false }) {
   const formatters = useFormat();
-  const steps = listRemainingWeeks(progress).map(({ quota }) => ({ quota, isMuted }));
+  const steps = listPlannedWeeks(progress, futureWeekCount)
+    .slice(progress.currentWeek.index)
+    .map(({ quota }, index) => ({ quota, isMuted, isLabelled: index === 0 }));
   const [thisWeek, nextWeek] = steps.map(({ quota }) => formatters.formatNumber(quota));
 
   return (
@@ -45,14 +44,18 @@ function PlanColumn({ title, progress, maxQuota, isMuted = false }) {
   );
 }
 
-/** The steps from this week on under the stored plan and under the draft, on one scale. */
+/** The steps from this week on under the stored plan and under the draft, on the same axes. */
 export function PlanComparison({ progress, preview }) {
-  const maxQuota = Math.max(1, progress.currentWeek.quota, preview.currentWeek.quota);
+  const lastWeekIndex = Math.max(getFinishWeek(progress).index, getFinishWeek(preview).index);
+  const axes = {
+    futureWeekCount: Math.max(MIN_FUTURE_WEEK_COUNT, lastWeekIndex - progress.currentWeek.index),
+    maxQuota: Math.max(1, progress.currentWeek.quota, preview.currentWeek.quota),
+  };
   return (
     <Card>
       <Row gap="xl" align="flex-start">
-        <PlanColumn isMuted title="Current plan" progress={progress} maxQuota={maxQuota} />
-        <PlanColumn title="New plan" progress={preview} maxQuota={maxQuota} />
+        <PlanColumn isMuted title="Current plan" progress={progress} {...axes} />
+        <PlanColumn title="New plan" progress={preview} {...axes} />
       </Row>
     </Card>
   );

@@ -61,7 +61,7 @@ export function PlanSummary({ progress }) {
           {weekCount > 0 && (
             <StatTile
               value={formatNumber(weekCount)}
-              label={`${weekUnit} ${isAtTarget ? 'since the last step' : 'to go'}`}
+              label={`${weekUnit} ${isAtTarget ? 'on this step' : 'to go'}`}
             />
           )}
         </StatTileRow>

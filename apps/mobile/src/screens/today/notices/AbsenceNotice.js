@@ -10,7 +10,8 @@ import { createId } from '../../../utils/ids';
 import { EstimateSheet } from '../../plan/EstimateSheet';
 import { NoticeCard } from './NoticeCard';
 
-const PRESETS = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6];
+const PRESETS = [0, 0.5, 1, 2, 3, 4, 6];
+const DEFAULT_OTHER_ANSWER = 5;
 
 export function AbsenceNotice({ notice: { absence } }) {
   const commitUsage = useUsageCommit();
@@ -30,8 +31,8 @@ export function AbsenceNotice({ notice: { absence } }) {
     });
   }
 
-  async function askForLargerAnswer() {
-    const estimate = { ...absence, cansPerDay: PRESETS.at(-1) + 1 };
+  async function requestOtherAnswer() {
+    const estimate = { ...absence, cansPerDay: DEFAULT_OTHER_ANSWER };
     const result = await openSheet(EstimateSheet, { estimate });
     if (result) await saveAnswer(result.cansPerDay);
   }
@@ -51,7 +52,7 @@ export function AbsenceNotice({ notice: { absence } }) {
             onPress={() => saveAnswer(cansPerDay)}
           />
         ))}
-        <Chip label="7 or more" onPress={askForLargerAnswer} />
+        <Chip label="Other" onPress={requestOtherAnswer} />
       </Row>
     </NoticeCard>
   );

@@ -20,7 +20,7 @@ export function TargetNotice({ onDismiss }) {
       isHighlighted
       icon="trophy"
       title="You reached your goal"
-      message="That was the last step down. From here, it is about keeping it."
+      message="That was your last step down. Your plan stays here from now on."
       onDismiss={onDismiss}
     >
       <Button label="See how far you came" variant="secondary" onPress={showCelebration} />
