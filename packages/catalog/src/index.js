@@ -9,7 +9,7 @@ export { getDrinkTitle, getSearchText, isSameCan, ML_PER_FLUID_OUNCE } from './d
 export { getMarketName, getMarketOfRegion, listMarkets, listNearbyMarkets } from './markets.js';
 export { listPopularDrinks } from './popular.js';
 export { listIndexTerms } from './search/canIndex.js';
-export { createDrinkIndex, listNewCans, rankDrinks, searchIndexes } from './search/drinkIndex.js';
+export { createDrinkIndex, listNewCans, searchIndexes } from './search/drinkIndex.js';
 export { listTokenTerms, SIZE_TOLERANCE } from './search/matching.js';
 export { parseQuery, parseSizeMl } from './search/query.js';
 export { findCanWithoutCaffeine, seedDrinks } from './seed.js';

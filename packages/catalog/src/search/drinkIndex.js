@@ -98,8 +98,3 @@ export function createDrinkIndex(drinks) {
 }
 
 const EMPTY_INDEX = createDrinkIndex([]);
-
-/** Filters, merges and ranks the server's trigram `candidates` exactly as the app does. */
-export function rankDrinks(candidates, query, market) {
-  return createDrinkIndex(candidates).search(query, market);
-}
