@@ -36,8 +36,3 @@ export function createOwnDrink({ drinks }, { id, editedDrink, name, barcode, siz
       : { id: drinkId, barcode, brand: '', name, market: '', source: 'custom' };
   return createStoredDrink({ ...identity, sizeMl, caffeineMg, caffeineBasis: 'own', favorite });
 }
-
-/** A `market` of null follows the device's region. */
-export function setMarket({ settings }, market) {
-  return { set: { settings: { ...settings, market } } };
-}

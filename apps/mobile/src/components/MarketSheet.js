@@ -1,22 +1,26 @@
 import { foldText, getMarketName, getMarketOfRegion, listMarkets } from '@dwindle/catalog';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 
-import { setMarket } from '../actions/drinks';
-import { Divider, Icon, ListRow, Note, Sheet } from './common';
+import { updateSettings } from '../actions/settings';
 import { useServices } from '../context/ServicesContext';
 import { useCommit } from '../hooks/useCommit';
 import { useMarket } from '../hooks/useMarket';
-import { SearchField } from './SearchField';
+import { SearchSheet } from './SearchSheet';
 
-/** Lists every country by name, after those in `pinnedMarkets`. */
-function listOptions(pinnedMarkets) {
+/** Lists the current market and the device's, then every other country by name. */
+function listOptions(currentMarket, deviceMarket) {
   const options = listMarkets()
-    .map(market => ({ market, searchText: foldText(`${getMarketName(market)} ${market}`) }))
+    .map(market => ({
+      value: market,
+      title: getMarketName(market),
+      subtitle: market === deviceMarket ? 'Your phone’s region' : null,
+      searchText: foldText(`${getMarketName(market)} ${market}`),
+      isPinned: market === currentMarket || market === deviceMarket,
+    }))
     .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
   return [
-    ...options.filter(({ market }) => pinnedMarkets.includes(market)),
-    ...options.filter(({ market }) => !pinnedMarkets.includes(market)),
+    ...options.filter(({ isPinned }) => isPinned),
+    ...options.filter(({ isPinned }) => !isPinned),
   ];
 }
 
@@ -25,49 +29,29 @@ export function MarketSheet({ onClose }) {
   const commit = useCommit();
   const currentMarket = useMarket();
   const deviceMarket = getMarketOfRegion(useServices().locale.regionCode);
-  const [options] = useState(() => listOptions([currentMarket, deviceMarket]));
-  const [query, setQuery] = useState('');
-  const foldedQuery = foldText(query);
+  const [options] = useState(() => listOptions(currentMarket, deviceMarket));
+
+  function searchOptions(query) {
+    const foldedQuery = foldText(query);
+    return options.filter(({ searchText }) => searchText.includes(foldedQuery));
+  }
 
   function chooseMarket(market) {
     onClose();
-    return commit(setMarket, market === deviceMarket ? null : market);
-  }
-
-  function renderOption({ item: { market } }) {
-    return (
-      <ListRow
-        role="radio"
-        aria-checked={market === currentMarket}
-        title={getMarketName(market)}
-        subtitle={market === deviceMarket ? 'Your phone’s region' : null}
-        trailing={market === currentMarket ? <Icon name="checkmark" tone="link" /> : null}
-        onPress={() => chooseMarket(market)}
-      />
-    );
+    return commit(updateSettings, { market: market === deviceMarket ? null : market });
   }
 
   return (
-    <Sheet
+    <SearchSheet
       title="Where do you shop?"
       subtitle="Cans sold there come first."
-      isScrollable={false}
+      searchLabel="Search countries"
+      placeholder="Country"
+      emptyMessage="No country has that name. Try its English spelling."
+      searchOptions={searchOptions}
+      selectedValue={currentMarket}
+      onSelect={chooseMarket}
       onClose={onClose}
-    >
-      <SearchField
-        label="Search countries"
-        placeholder="Country"
-        value={query}
-        onChangeText={setQuery}
-      />
-      <FlatList
-        data={options.filter(({ searchText }) => searchText.includes(foldedQuery))}
-        keyExtractor={({ market }) => market}
-        renderItem={renderOption}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<Note>No country has that name. Try its English spelling.</Note>}
-        keyboardShouldPersistTaps="handled"
-      />
-    </Sheet>
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { getDrinkTitle } from '@dwindle/catalog';
+import { memo } from 'react';
 
 import { CanIcon } from '../../components/CanIcon';
 import { ListRow } from '../../components/common';
@@ -6,7 +7,7 @@ import { FavoriteButton } from '../../components/FavoriteButton';
 import { useFormat } from '../../hooks/useFormat';
 import { formatDrinkFacts } from '../../utils/drinkFacts';
 
-export function DrinkRow({ drink, onSelect }) {
+export const DrinkRow = memo(function DrinkRow({ drink, onSelect }) {
   const formatters = useFormat();
   const origin = drink.caffeineBasis === 'own' ? 'your figure' : drink.market;
 
@@ -19,4 +20,4 @@ export function DrinkRow({ drink, onSelect }) {
       onPress={() => onSelect(drink)}
     />
   );
-}
+});
