@@ -1,14 +1,26 @@
 import { LIMITS } from '@dwindle/schemas';
 import { StyleSheet } from 'react-native';
 
-import { Button, Note, Row, TextField } from '../../components/common';
+import { Button, Note, TextField } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
+import { corners, sizes } from '../../styles';
 
 export function Composer({ text, isDisabled, isSendBlocked, onChangeText, onSend }) {
   const { formatCount } = useFormat();
   const { length } = text.trim();
   const excessLength = length - LIMITS.coachTextLength;
   const canSend = !isDisabled && !isSendBlocked && length > 0 && excessLength <= 0;
+
+  const sendButton = (
+    <Button
+      aria-label="Send"
+      icon="arrow-up"
+      variant={canSend ? 'primary' : 'plain'}
+      disabled={!canSend}
+      onPress={onSend}
+      style={styles.sendButton}
+    />
+  );
 
   return (
     <>
@@ -17,25 +29,31 @@ export function Composer({ text, isDisabled, isSendBlocked, onChangeText, onSend
           Shorten this by {formatCount(excessLength, 'character')} to send it.
         </Note>
       )}
-      <Row align="flex-end">
-        <TextField
-          isLabelHidden
-          multiline
-          label="Message"
-          placeholder="Message your Coach"
-          value={text}
-          readOnly={isDisabled}
-          aria-disabled={isDisabled}
-          onChangeText={onChangeText}
-          style={[styles.field, isDisabled && styles.disabled]}
-        />
-        <Button aria-label="Send" icon="arrow-up" disabled={!canSend} onPress={onSend} />
-      </Row>
+      <TextField
+        isLabelHidden
+        multiline
+        label="Message"
+        placeholder="Message your Coach"
+        value={text}
+        readOnly={isDisabled}
+        aria-disabled={isDisabled}
+        onChangeText={onChangeText}
+        trailing={sendButton}
+        style={isDisabled && styles.disabled}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
+  sendButton: {
+    ...corners.small,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 0,
+    marginVertical: 4,
+    marginRight: -10,
+    alignSelf: 'flex-end',
+  },
   disabled: { opacity: 0.65 },
 });

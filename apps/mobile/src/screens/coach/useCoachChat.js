@@ -1,6 +1,6 @@
 import { findUrgentReply } from '@dwindle/coach';
 import { useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { appendCoachMessages } from '../../actions/coach';
 import { Sheet } from '../../components/common';
@@ -52,6 +52,7 @@ export function useCoachChat() {
   }
 
   async function showUrgentReply(text, replyText) {
+    Keyboard.dismiss();
     const isStored = await storeExchange(text, replyText);
     if (!isStored) openSheet(Sheet, { title: 'Get help now', subtitle: replyText });
   }
