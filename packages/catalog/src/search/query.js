@@ -61,14 +61,13 @@ function removeStopWords(tokens) {
 }
 
 /**
- * Parses a search query into `{ tokens, words }`.
+ * Parses a search query into `{ tokens }`.
  * A token is `{ type, text, sizesMl }`. Its type is 'word', 'size' ("12 oz") or 'number', which
  * may be a size ("red bull 355") or part of a name ("28 black").
- * `words` holds the folded text of the 'word' tokens.
  */
 export function parseQuery(query) {
   const tokens = removeStopWords(classifyTokens(splitTokens(query))).slice(0, MAX_TOKEN_COUNT);
-  return { tokens, words: tokens.filter(({ type }) => type === 'word').map(({ text }) => text) };
+  return { tokens };
 }
 
 /** Returns the first size with a unit in `text`, in whole ml, or null: '8.4 fl oz' → 248. */
