@@ -30,11 +30,13 @@ function getIntroduction({ drinkToCorrect, prefill, isLookupIncomplete }) {
  */
 export function CustomDrinkScreen({ navigation, route: { params = {} } }) {
   const { drinkToCorrect, prefill = {} } = params;
+  const initialDrink = drinkToCorrect ?? prefill;
+  const isManaging = params.mode === 'manage';
   const store = useStore();
   const commit = useCommit();
   const { showToast } = useToast();
   const { finishWithPortionPicker } = useDrinkFlow();
-  const { form, rules } = useDrinkForm(drinkToCorrect ?? prefill);
+  const { form, rules } = useDrinkForm(initialDrink);
   const disableGuard = useDiscardGuard(form.formState.isDirty);
   const storedDrink = useStoredDrink(drinkToCorrect?.id);
   const isCustom = !drinkToCorrect || drinkToCorrect.source === 'custom';
@@ -92,14 +94,14 @@ export function CustomDrinkScreen({ navigation, route: { params = {} } }) {
       <FigureFields
         control={form.control}
         rules={rules}
-        shouldFocusCaffeine={!isCustom || Boolean(prefill.sizeMl)}
+        shouldFocusCaffeine={!isManaging && Boolean(initialDrink.sizeMl)}
       />
       {isCustom && (
         <Card>
           <OwnBarcodeField control={form.control} editedDrink={drinkToCorrect} />
         </Card>
       )}
-      {params.mode === 'manage' && storedDrink && (
+      {isManaging && storedDrink && (
         <Button
           variant="danger"
           icon="trash-outline"

@@ -33,7 +33,6 @@ function AmountCard({ control, name, label, units, ...fieldProps }) {
         label={label}
         inputMode="decimal"
         maxLength={MAX_AMOUNT_LENGTH}
-        selectTextOnFocus
         {...fieldProps}
       />
       <SegmentedControl
@@ -58,19 +57,23 @@ function getCaffeineHint(figures, caffeineUnit, formatters) {
   return `One can: ${formatDrinkFacts(figures, formatters)}`;
 }
 
+/** With `shouldFocusCaffeine` that field comes first, where the keyboard does not cover it. */
 export function FigureFields({ control, rules, shouldFocusCaffeine }) {
   const formatters = useFormat();
   const values = useWatch({ control });
+  const sizeCard = (
+    <AmountCard
+      control={control}
+      name="size"
+      label="Size"
+      units={SIZE_UNITS}
+      validate={rules.validateSize}
+    />
+  );
 
   return (
     <>
-      <AmountCard
-        control={control}
-        name="size"
-        label="Size"
-        units={SIZE_UNITS}
-        validate={rules.validateSize}
-      />
+      {!shouldFocusCaffeine && sizeCard}
       <AmountCard
         control={control}
         name="caffeine"
@@ -78,8 +81,10 @@ export function FigureFields({ control, rules, shouldFocusCaffeine }) {
         units={CAFFEINE_UNITS}
         validate={rules.validateCaffeine}
         autoFocus={shouldFocusCaffeine}
+        selectTextOnFocus={shouldFocusCaffeine}
         hint={getCaffeineHint(rules.parseFigures(values), values.caffeineUnit, formatters)}
       />
+      {shouldFocusCaffeine && sizeCard}
     </>
   );
 }

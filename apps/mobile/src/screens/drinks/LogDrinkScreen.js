@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { Button, Row, Screen, screenContentStyle, ScreenHeader } from '../../components/common';
 import { SearchField } from '../../components/SearchField';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useMarket } from '../../hooks/useMarket';
 import { spacing } from '../../styles';
 import { MarketChips } from './MarketChips';
@@ -18,6 +19,7 @@ export function LogDrinkScreen({ navigation }) {
   const ownMarket = useMarket();
   const market = isAllMarkets ? '' : ownMarket;
   const { query, setQuery, results } = useDrinkSearch(market);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollView = useRef(null);
   const trimmedQuery = query.trim();
 
@@ -53,12 +55,13 @@ export function LogDrinkScreen({ navigation }) {
       </Row>
     </>
   );
-  const footer = (
+  // Above the keyboard a fixed footer would leave a small phone room for only one result.
+  const customButton = (
     <Button variant="secondary" icon="create-outline" label="Custom drink" onPress={addDrink} />
   );
 
   return (
-    <Screen header={header} footer={footer} isScrollable={false}>
+    <Screen header={header} footer={!isKeyboardVisible && customButton} isScrollable={false}>
       <ScrollView
         ref={scrollView}
         onScrollBeginDrag={Keyboard.dismiss}
@@ -76,6 +79,7 @@ export function LogDrinkScreen({ navigation }) {
             onAddDrink={addDrink}
           />
         )}
+        {isKeyboardVisible && customButton}
       </ScrollView>
     </Screen>
   );
