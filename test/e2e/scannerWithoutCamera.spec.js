@@ -70,3 +70,15 @@ test('too few typed digits give a message, and the text stays', async ({ app, pa
   await expect(page.getByRole('alert')).toHaveText('Enter all 8, 12 or 13 digits under the bars.');
   await expect(app.getControl('Barcode', 'textbox')).toHaveValue('70847 81116');
 });
+
+test('a can scanned from Log Drink returns to Today once logged', async ({ app }) => {
+  await app.tapButton('Log drink');
+  await app.tapButton('Scan a barcode');
+  await app.tapButton('Type the digits');
+  await app.fillField('Barcode', '0 70847 81116 9');
+  await app.tapButton('Look it up');
+
+  await app.tapButton('Log 1 can · 160 mg');
+
+  await expect(app.getControl(/^1 of 14 cans/)).toBeVisible();
+});
