@@ -5,9 +5,10 @@ import { AppText, Card, IconCircle, Row, Screen, ScreenHeader } from '../../comp
 import { PRIVACY_POLICY } from './privacyPolicy';
 import { TERMS_OF_USE } from './termsOfUse';
 
+// A section is focusable, so that a hardware keyboard can scroll the document.
 function DocumentSection({ icon, heading, paragraphs }) {
   return (
-    <Card gap="sm">
+    <Card gap="sm" tabIndex={0}>
       <Row gap="md">
         <IconCircle icon={icon} size={36} />
         <AppText variant="subheading" role="heading" aria-level={2} style={styles.heading}>

@@ -52,7 +52,7 @@ export function PaywallScreen({ navigation, route }) {
       <PaywallHero
         headline={isSubscriber ? PLUS_STATUS_BY_STATE[subscriptionState] : getHeadline(feature)}
       />
-      <ListCard>
+      <ListCard tabIndex={0}>
         {listBenefits(feature).map(({ icon, title, summary }) => (
           <ListRow key={title} icon={icon} title={title} subtitle={summary} />
         ))}

@@ -41,7 +41,7 @@ export function describeOutcome(code, storeName) {
     nothingToRestore: {
       icon: 'search-outline',
       title: 'Nothing to restore',
-      message: `No current subscription was found. Check which account ${storeName} is using.`,
+      message: `This account has no current subscription in ${storeName}.`,
     },
     failed: {
       icon: 'alert-circle-outline',

@@ -8,7 +8,7 @@ import { describeOutcome, PLUS_STATUS_BY_STATE } from '../plus/billingTexts';
 import { useBillingRequest } from '../plus/useBillingRequest';
 
 const STATUS_ROW_BY_STATE = {
-  none: { title: 'Get Plus', subtitle: 'The Coach, analytics and more' },
+  none: { title: 'Get Plus', subtitle: 'The Coach and more' },
   trial: { title: PLUS_STATUS_BY_STATE.trial, subtitle: 'See what is included' },
   active: { title: PLUS_STATUS_BY_STATE.active, subtitle: 'See what is included' },
   expired: { title: 'Plus has ended', subtitle: 'Nothing of yours was deleted' },
