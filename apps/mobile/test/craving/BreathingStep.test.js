@@ -1,0 +1,50 @@
+import { renderAsync, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
+
+import { ServicesContext } from '../../src/context/ServicesContext';
+import { StoreProvider } from '../../src/context/StoreContext';
+import { ThemeProvider } from '../../src/context/ThemeContext';
+import { ToastProvider } from '../../src/context/ToastContext';
+import { BreathingStep } from '../../src/screens/craving/BreathingStep';
+import { createMemoryStorage } from '../support/memoryStorage';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+const services = { storage: createMemoryStorage(), haptics: { playFeedback: () => {} } };
+
+function Providers({ children }) {
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider>
+        <ThemeProvider>
+          <ToastProvider>{children}</ToastProvider>
+        </ThemeProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('each phase is announced to the screen reader once', async () => {
+  const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await renderAsync(<BreathingStep elapsedS={0} />, { wrapper: Providers });
+
+  for (let elapsedS = 1; elapsedS <= 14; elapsedS++) {
+    await screen.rerenderAsync(<BreathingStep elapsedS={elapsedS} />);
+  }
+
+  expect(announceSpy.mock.calls.flat()).toEqual([
+    'Breathe in',
+    'Hold',
+    'Breathe out',
+    'Breathe in',
+  ]);
+});
+
+test('the screen is kept awake', async () => {
+  await renderAsync(<BreathingStep elapsedS={0} />, { wrapper: Providers });
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
