@@ -4,7 +4,6 @@ import {
   createBackdatedMoment,
   createMoment,
   deriveProgress,
-  listEarnedBadges,
   listLoggableDays,
   PORTIONS,
 } from '@dwindle/taper';
@@ -12,6 +11,7 @@ import fc from 'fast-check';
 
 import { answerAbsence, recordOpenedDay } from '../../src/actions/absences';
 import { awardBadges } from '../../src/actions/badges';
+import { appendCoachMessages, markReplyReported } from '../../src/actions/coach';
 import { createCraving, saveCraving, saveSlippedCraving } from '../../src/actions/cravings';
 import { removeDrink, setFavorite } from '../../src/actions/drinks';
 import { activateGoal, addGoal, completeReachedGoal, deleteGoal } from '../../src/actions/goals';
@@ -24,6 +24,10 @@ import { receiveWatchActions } from '../../src/actions/watch';
 const HOUR_MS = 3_600_000;
 const CLOCK_STEPS_IN_HOURS = [0, 1, 5, 20, 110];
 const RANDOM_NUMBER_COUNT = 5000;
+
+function awardCurrentBadges(records, { at, day }) {
+  return awardBadges(records, { progress: deriveProgress(records, day), earnedAt: at });
+}
 
 /** Returns one `[action, input]` pair of each kind. `pickItem(items)` chooses at random. */
 function listCandidates({ records, id, moment, pickItem }) {
@@ -43,7 +47,7 @@ function listCandidates({ records, id, moment, pickItem }) {
   };
   const adjustment = { basePerWeek: 21, goalType: 'stop', paceFactor: pickItem(PACE_FACTORS) };
   const absence = pickItem(records.activity.absences) ?? { from: today, to: today };
-  const earnedBadges = listEarnedBadges(deriveProgress(records, today));
+  const messages = [{ id, role: 'user', text: 'Afternoons are hard.' }];
 
   return [
     [logDrink, logInput],
@@ -61,7 +65,9 @@ function listCandidates({ records, id, moment, pickItem }) {
     [activateGoal, { id: pickId(records.goals), today }],
     [deleteGoal, pickId(records.goals)],
     [completeReachedGoal, moment],
-    [awardBadges, { earnedBadges, earnedAt: moment.at }],
+    [awardCurrentBadges, moment],
+    [appendCoachMessages, { planId: plan.id, moment, messages }],
+    [markReplyReported, pickId(records.coachMessages)],
     [adjustPlan, { adjustment, usualDrink: drink, today }],
     [recordOpenedDay, today],
     [answerAbsence, { id, moment, absence, cansPerDay: pickItem([0, 1.5]) }],
