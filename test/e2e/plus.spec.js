@@ -35,7 +35,7 @@ test('starting the trial closes the Paywall and applies the chosen theme', async
 
   await app.tapButton(TRIAL_BUTTON);
 
-  await expect(app.getText('Your free trial is on.')).toBeVisible();
+  await expect(app.getText('Your free trial is on')).toBeVisible();
   await expectTheme(app, 'Lagoon');
 });
 
@@ -94,7 +94,7 @@ test('an account with no trial is told so, and is charged only after Subscribe',
   expect(await app.getDevValue('subscriptionState')).toBeUndefined();
 
   await app.tapButton('Subscribe');
-  await expect(app.getText('Plus is on.')).toBeVisible();
+  await expect(app.getText('Plus is on')).toBeVisible();
 });
 
 test('offline the Paywall shows no price, and loads it on reconnection', async ({ app }) => {

@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { ListCard, ListRow, Screen, ScreenHeader } from '../../components/common';
-import { useToast } from '../../context/ToastContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useHaptics } from '../../hooks/useHaptics';
 import { getHeadline, listBenefits } from './benefits';
@@ -17,14 +16,12 @@ const MIN_HEIGHT_FOR_FIXED_FOOTER = 600;
 /** Closes the screen when Plus starts, whether by a purchase, a restore or a late approval. */
 function useCloseOnUnlock(isEnabled) {
   const navigation = useNavigation();
-  const { isPlus, subscriptionState } = useEntitlements();
+  const { isPlus } = useEntitlements();
   const isFocused = useIsFocused();
-  const { showToast } = useToast();
   const playHaptic = useHaptics();
 
   const closePaywall = useEffectEvent(() => {
     playHaptic('success');
-    showToast({ message: `${PLUS_STATUS_BY_STATE[subscriptionState]}.` });
     navigation.goBack();
   });
 
