@@ -18,6 +18,11 @@ import { createBrowserSharing } from './sharing';
 
 export function createBrowserServices(devState) {
   prepareBarcodeDecoder();
+  // On a phone, a multiline input grows with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>'
+  );
 
   return {
     billing: createBillingStandIn(devState),

@@ -1,8 +1,33 @@
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SheetClosingContext, useSheetStack } from '../context/SheetContext';
 import { useCurrentToast } from '../context/ToastContext';
+import { durationsMs } from '../styles';
 import { Toast } from './Toast';
+
+function SheetLayer({ sheet, isOnTop }) {
+  const { Component, props, closeSheet, isClosing } = sheet;
+  const [isOpening, setIsOpening] = useState(true);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsOpening(false), durationsMs.slow);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  const content = useMemo(
+    () => <Component {...props} onClose={closeSheet} />,
+    [Component, props, closeSheet]
+  );
+
+  return (
+    <View style={StyleSheet.absoluteFill} aria-hidden={!isOnTop} collapsable={false}>
+      <SheetClosingContext value={isClosing}>{content}</SheetClosingContext>
+      {/* Absorbs the second tap of a double tap on the button that opened or closed the sheet. */}
+      {(isOpening || isClosing) && <View style={StyleSheet.absoluteFill} collapsable={false} />}
+    </View>
+  );
+}
 
 /**
  * Draws the sheets and the toast above `children`. They are ordinary views, not native modals:
@@ -18,19 +43,8 @@ export function OverlayHost({ children }) {
       <View style={styles.fill} aria-hidden={Boolean(topSheet)} collapsable={false}>
         {children}
       </View>
-      {sheets.map(({ id, Component, props, closeSheet, isClosing }) => (
-        <View
-          key={id}
-          style={StyleSheet.absoluteFill}
-          aria-hidden={id !== topSheet?.id}
-          collapsable={false}
-        >
-          <SheetClosingContext value={isClosing}>
-            <Component {...props} onClose={closeSheet} />
-          </SheetClosingContext>
-          {/* Absorbs the second tap of a double tap on the button that closed the sheet. */}
-          {isClosing && <View style={StyleSheet.absoluteFill} collapsable={false} />}
-        </View>
+      {sheets.map(sheet => (
+        <SheetLayer key={sheet.id} sheet={sheet} isOnTop={sheet === topSheet} />
       ))}
       {toast && <Toast toast={toast} isAtTop={Boolean(topSheet)} />}
     </View>
