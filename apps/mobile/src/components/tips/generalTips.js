@@ -35,7 +35,7 @@ export const GENERAL_TIPS = {
     },
     {
       title: 'Protect tonight’s sleep.',
-      text: 'About half of a can’s caffeine is still with you five hours later. Go caffeine-free from here.',
+      text: 'About half of a can’s caffeine may still be with you five hours later. Go caffeine-free from here.',
     },
     {
       title: 'Find your pattern.',

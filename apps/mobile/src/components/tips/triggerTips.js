@@ -91,7 +91,7 @@ export const TRIGGER_TIPS = {
       'Change the first thing you do at home: kettle on, or music on, before you sit down.',
     ],
     night: [
-      'Brush your teeth just before the usual time. Few things taste worse than a can after that.',
+      'Brush your teeth just before the usual time. A can is far less tempting after mint.',
       'Leave the multipack in the shop. A late can is easier to skip when it means going out.',
     ],
   },
@@ -117,7 +117,7 @@ export const TRIGGER_TIPS = {
   studyOrWork: {
     subject: 'A work or study craving',
     morning: [
-      'Start with a two-minute piece of the hardest task. Getting going is the part a can stood for.',
+      'Do a two-minute piece of the hardest task first, then see if you still want the can.',
       'Put a full bottle of cold water on your desk before you open anything.',
     ],
     afternoon: [

@@ -20,7 +20,7 @@ export function BadgePicker({ value, onChange }) {
     const medal = <Medal days={days} size={38} isPlain isLocked={!isEarned} />;
     if (!isEarned) {
       return (
-        <Row key={days} style={styles.option}>
+        <Row key={days} style={[styles.option, styles.locked]}>
           {medal}
         </Row>
       );
@@ -49,7 +49,7 @@ export function BadgePicker({ value, onChange }) {
           </AppText>
         )}
       </Row>
-      <Row gap="none" justify="space-evenly" wrap style={styles.options}>
+      <Row gap="none" wrap style={styles.options}>
         {BADGE_DAYS.map(renderOption)}
       </Row>
     </Card>
@@ -62,10 +62,12 @@ const useStyles = createStylesHook(colors => ({
   options: { paddingHorizontal: spacing.sm },
   option: {
     ...corners.small,
-    width: sizes.touchTarget,
+    flex: 1,
+    minWidth: sizes.touchTarget,
     height: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  locked: { minWidth: 36 },
   selected: { borderWidth: 2, borderColor: colors.ink },
 }));

@@ -46,6 +46,7 @@ export function ShareCardScreen({ navigation, route }) {
   const [appearance, setAppearance] = useState('dark');
   const [selectedThemeId, setSelectedThemeId] = useState(entitlements.themeId);
 
+  const imageWidth = IMAGE_WIDTH_PIXELS / PixelRatio.get();
   const badgeDays = route.params?.badgeDays ?? highestBadge?.days ?? null;
   const themeId = entitlements.canUseTheme(selectedThemeId)
     ? selectedThemeId
@@ -55,13 +56,9 @@ export function ShareCardScreen({ navigation, route }) {
     <View style={styles.container}>
       {/* The captured copy is hidden behind the screen, at the image's exact size in pixels. */}
       <View aria-hidden style={styles.hiddenLayer}>
-        <View ref={cardRef} collapsable={false}>
+        <View ref={cardRef} collapsable={false} style={{ width: imageWidth }}>
           <ThemeProvider themeId={themeId} appearance={appearance}>
-            <StreakCard
-              content={content}
-              badgeDays={badgeDays}
-              width={IMAGE_WIDTH_PIXELS / PixelRatio.get()}
-            />
+            <StreakCard content={content} badgeDays={badgeDays} width={imageWidth} />
           </ThemeProvider>
         </View>
       </View>
@@ -96,7 +93,7 @@ export function ShareCardScreen({ navigation, route }) {
 
 const useStyles = createStylesHook(colors => ({
   container: { flex: 1, overflow: 'hidden' },
-  hiddenLayer: { position: 'absolute', top: 0, left: 0, alignItems: 'flex-start' },
+  hiddenLayer: { position: 'absolute', top: 0, left: 0 },
   preview: {
     ...corners.hero,
     alignSelf: 'center',

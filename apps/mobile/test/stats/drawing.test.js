@@ -1,0 +1,45 @@
+// These render through the phone implementation of react-native-svg, which journeys never load.
+import { BADGE_DAYS } from '@dwindle/taper';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { ServicesContext } from '../../src/context/ServicesContext';
+import { StoreProvider } from '../../src/context/StoreContext';
+import { ThemeProvider } from '../../src/context/ThemeContext';
+import { Medal } from '../../src/screens/badges/Medal';
+import { CaffeineChart } from '../../src/screens/stats/caffeine/CaffeineChart';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { actAndSettle } from '../support/renderEffect';
+
+const LOCALE = { languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP' };
+
+jest.useFakeTimers();
+
+async function renderWithTheme(element) {
+  render(
+    <ServicesContext value={{ storage: createMemoryStorage(), locale: LOCALE }}>
+      <StoreProvider>
+        <ThemeProvider>{element}</ThemeProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+  await actAndSettle();
+}
+
+test.each(BADGE_DAYS)('the rim of the %d-day medal refers to its gradient', async days => {
+  await renderWithTheme(<Medal days={days} size={104} />);
+
+  const { name } = screen.root.findByType('RNSVGLinearGradient').props;
+  expect(screen.root.findAll(node => node.props.fill?.brushRef === name)).not.toHaveLength(0);
+});
+
+test('a bar of exactly the limit ends on the limit line', async () => {
+  const bars = [
+    { key: 'full', label: 'Mon', caffeineMg: 400, level: 'amber', isEstimate: false },
+    { key: 'empty', label: 'Tue', caffeineMg: 0, level: 'green', isEstimate: false },
+  ];
+  await renderWithTheme(<CaffeineChart bars={bars} limitMg={400} summary="Caffeine" />);
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 358 } } });
+
+  const limitY = screen.getByTestId('caffeine-limit').props.y1;
+  expect(screen.getByTestId('caffeine-bar-full').props.y).toBeCloseTo(limitY);
+});
