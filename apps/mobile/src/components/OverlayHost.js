@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SheetClosingContext, useSheetStack } from '../context/SheetContext';
@@ -15,14 +15,11 @@ function SheetLayer({ sheet, isOnTop }) {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  const content = useMemo(
-    () => <Component {...props} onClose={closeSheet} />,
-    [Component, props, closeSheet]
-  );
-
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden={!isOnTop} collapsable={false}>
-      <SheetClosingContext value={isClosing}>{content}</SheetClosingContext>
+      <SheetClosingContext value={isClosing}>
+        <Component {...props} onClose={closeSheet} />
+      </SheetClosingContext>
       {/* Absorbs the second tap of a double tap on the button that opened or closed the sheet. */}
       {(isOpening || isClosing) && <View style={StyleSheet.absoluteFill} collapsable={false} />}
     </View>

@@ -33,7 +33,11 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={styles.header}>{header}</View>}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (

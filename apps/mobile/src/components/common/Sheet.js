@@ -93,6 +93,7 @@ export function Sheet({
           <IsOnCardContext value>
             {isScrollable ? (
               <ScrollView
+                tabIndex={0}
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}

@@ -8,7 +8,7 @@ import { TERMS_OF_USE } from './termsOfUse';
 // A section is focusable, so that a hardware keyboard can scroll the document.
 function DocumentSection({ icon, heading, paragraphs }) {
   return (
-    <Card gap="sm" tabIndex={0}>
+    <Card gap="sm">
       <Row gap="md">
         <IconCircle icon={icon} size={36} />
         <AppText variant="subheading" role="heading" aria-level={2} style={styles.heading}>

@@ -49,7 +49,7 @@ export function PaywallScreen({ navigation, route }) {
       <PaywallHero
         headline={isSubscriber ? PLUS_STATUS_BY_STATE[subscriptionState] : getHeadline(feature)}
       />
-      <ListCard tabIndex={0}>
+      <ListCard>
         {listBenefits(feature).map(({ icon, title, summary }) => (
           <ListRow key={title} icon={icon} title={title} subtitle={summary} />
         ))}
