@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
-import { parse } from 'csv-parse';
+import split from 'split2';
 
 const REQUIRED_COLUMNS = [
   'code',
@@ -13,20 +13,12 @@ const REQUIRED_COLUMNS = [
 ];
 const OPTIONAL_COLUMNS = ['countries_tags', 'countries'];
 
-const PARSER_OPTIONS = {
-  bom: true,
-  delimiter: '\t',
-  record_delimiter: ['\r\n', '\n', '\r'],
-  // Open Food Facts does not quote fields, and its text contains unbalanced quotation marks.
-  quote: false,
-  max_record_size: 10_000_000,
-  relax_column_count: true,
-  skip_records_with_empty_values: true,
-};
+const LINE_BREAK_PATTERN = /[\r\n]/;
+const MAX_LINE_LENGTH = 10_000_000;
 
 // A spreadsheet that saves the file again puts quotation marks around some fields.
 function cleanField(field = '') {
-  return field.replace(/^"(.*)"$/, (_match, text) => text.replaceAll('""', '"')).trim();
+  return field.replace(/^\s*"(.*)"$/, (_match, text) => text.replaceAll('""', '"')).trim();
 }
 
 function getColumnIndexes(header) {
@@ -35,19 +27,27 @@ function getColumnIndexes(header) {
   if (missingColumns.length > 0) {
     throw new Error(
       `Missing column ${missingColumns.join(', ')}. ` +
-        'The first line must be the tab-separated header of an Open Food Facts export, ' +
+        'The first line must be the tab-separated UTF-8 header of an Open Food Facts export, ' +
         'and the name of a gzipped file must end in .gz.'
     );
   }
   return [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS].map(column => [column, names.indexOf(column)]);
 }
 
+// A CSV parser would misread the export: it has no quoting, and has unbalanced quotation marks.
+async function* readRecords(lines) {
+  for await (const line of lines) {
+    if (line.trim() !== '') {
+      yield line.split('\t');
+    }
+  }
+}
+
 async function* readProducts(records) {
-  const iterator = records[Symbol.asyncIterator]();
-  const { value: header = [] } = await iterator.next();
+  const { value: header = [] } = await records.next();
   const columnIndexes = getColumnIndexes(header);
 
-  for await (const record of iterator) {
+  for await (const record of records) {
     const entries = columnIndexes.map(([column, index]) => [column, cleanField(record[index])]);
     yield { ...Object.fromEntries(entries), isMalformed: record.length !== header.length };
   }
@@ -62,7 +62,8 @@ export async function streamExportFile(filePath, consumeProducts) {
   return pipeline(
     createReadStream(filePath),
     ...decompressors,
-    parse(PARSER_OPTIONS),
+    split(LINE_BREAK_PATTERN, { maxLength: MAX_LINE_LENGTH }),
+    readRecords,
     readProducts,
     consumeProducts
   );
