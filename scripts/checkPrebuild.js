@@ -13,9 +13,12 @@ import {
 import { generateProject } from './prebuild/generateProject.js';
 
 const MODULES_BY_PART = {
-  watch: { ios: 'react-native-watch-connectivity' },
-  widgets: { ios: 'expo-widgets', android: 'react-native-android-widget' },
-  billing: { ios: 'store-billing', android: 'store-billing' },
+  watch: { ios: ['react-native-watch-connectivity'] },
+  widgets: {
+    ios: ['expo-widgets'],
+    android: ['react-native-android-widget', 'widget-image-access'],
+  },
+  billing: { ios: ['store-billing'], android: ['store-billing'] },
 };
 
 const VARIANTS = [

@@ -53,8 +53,10 @@ export function assertPhoneApp({ ios, android }) {
 }
 
 export function assertModulesLinked(project, modulesByPlatform, isIncluded) {
-  for (const [platform, moduleName] of Object.entries(modulesByPlatform)) {
-    assertMembership(project[platform].linkedModules, moduleName, isIncluded);
+  for (const [platform, moduleNames] of Object.entries(modulesByPlatform)) {
+    moduleNames.forEach(name =>
+      assertMembership(project[platform].linkedModules, name, isIncluded)
+    );
   }
 }
 
@@ -81,6 +83,7 @@ export function assertWidgets({ ios: { targets }, android }, isIncluded) {
   assert.equal(targets.ExpoWidgetsTarget.bundleId, `${APP_ID}.widgets`);
   assert.deepEqual(targets.ExpoWidgetsTarget.entitlements[APP_GROUPS_KEY], [`group.${APP_ID}`]);
   assert.deepEqual(targets.Dwindle.entitlements[APP_GROUPS_KEY], [`group.${APP_ID}`]);
+  assert.equal(android.manifest.application[0].provider[0].$['android:exported'], 'false');
   assertMembership(android.files, 'assets/fonts/Figtree_800ExtraBold.ttf');
   assertMembership(android.files, 'assets/fonts/Ionicons.ttf');
 }

@@ -47,8 +47,8 @@ async function copyApp(outputDirectory) {
 async function excludeModules(projectRoot, exclusions) {
   const packagePath = path.join(projectRoot, 'package.json');
   const packageJson = JSON.parse(await fs.readFile(packagePath, 'utf8'));
-  for (const [platform, moduleName] of Object.entries(exclusions)) {
-    packageJson.expo.autolinking[platform].exclude.push(moduleName);
+  for (const [platform, moduleNames] of Object.entries(exclusions)) {
+    packageJson.expo.autolinking[platform].exclude.push(...moduleNames);
   }
   await fs.writeFile(packagePath, JSON.stringify(packageJson));
 }
@@ -115,7 +115,7 @@ async function readAndroidProject(projectRoot) {
 
 /**
  * Copies the app into `outputDirectory`, runs a clean prebuild of `workspace` there, and returns the
- * parsed `{ ios, android }` projects. `exclusions` maps a platform to a module to leave out.
+ * parsed `{ ios, android }` projects. `exclusions` maps a platform to the modules to leave out.
  */
 export async function generateProject(outputDirectory, { workspace, exclusions }) {
   const projectRoot = path.join(await copyApp(outputDirectory), workspace);

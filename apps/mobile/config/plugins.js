@@ -39,7 +39,10 @@ function listPlugins(projectRoot) {
     plugins.push(['expo-widgets', IOS_WIDGET_OPTIONS]);
   }
   if (!android.exclude.includes('react-native-android-widget')) {
-    plugins.push(['react-native-android-widget', ANDROID_WIDGET_OPTIONS]);
+    plugins.push(
+      ['react-native-android-widget', ANDROID_WIDGET_OPTIONS],
+      require.resolve('./withPrivateWidgetImages')
+    );
   }
   if (!ios.exclude.includes('react-native-watch-connectivity')) {
     const targetsDirectory = path.join(__dirname, '..', 'targets');

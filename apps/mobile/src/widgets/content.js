@@ -1,6 +1,6 @@
 // Every text and tone that a widget shows is decided here; the layouts only draw it. iOS stores
 // content in a property list, so no value may be null.
-import { DAYS_PER_WEEK } from '@dwindle/taper';
+import { DAYS_PER_WEEK, roundMoney } from '@dwindle/taper';
 
 import { describeWeek } from '../utils/describeWeek';
 import { LIMIT_LEVEL_LABELS } from '../utils/limitLevels';
@@ -114,7 +114,7 @@ export function createSavingsContent({ goal, saved }, { formatMoney }) {
   const { fraction, remainingAmount } = goal;
   const progress = {
     fraction,
-    percent: `${Math.floor(fraction * 100)}%`,
+    percent: `${Math.floor(roundMoney(fraction * 100))}%`,
     remaining: remainingAmount > 0 ? `${formatMoney(remainingAmount)} to go` : 'You got there',
   };
   return { ...content, progress };
