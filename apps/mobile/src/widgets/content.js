@@ -72,8 +72,7 @@ export function createBudgetContent(entry, format) {
       tone: description.ringTone ?? 'action',
       value: description.ringValue,
       caption: description.ringCaption,
-      shortCaption:
-        week.quota === 0 ? description.ringCaption : `of ${format.formatNumber(week.quota)}`,
+      shortCaption: week.quota === 0 ? 'free' : `of ${format.formatNumber(week.quota)}`,
     },
     headline: description.headline,
     dayMarkers: listDayMarkers(entry, format),

@@ -119,12 +119,12 @@ test('a tinted widget has no opaque fill behind its text', () => {
 describe('the Lock Screen widget', () => {
   test.each([
     ['accessoryCircular', 'on budget', ['9', 'of 11']],
-    ['accessoryCircular', 'at a quota of 0', ['102', 'days free']],
+    ['accessoryCircular', 'at a quota of 0', ['102', 'free']],
     ['accessoryCircular', 'before set-up', []],
     ['accessoryRectangular', 'on budget', ['9 of 11 cans', '12 days']],
     ['accessoryRectangular', 'over budget', ['12 of 11 cans', '4 days']],
     ['accessoryRectangular', 'before set-up', ['Dwindle', 'Tap to make your plan']],
-    ['accessoryInline', 'on budget', ['12 days · 9 of 11']],
+    ['accessoryInline', 'on budget', ['12 days · 9 of 11 cans']],
     ['accessoryInline', 'past its last day', ['Tap to catch up']],
   ])('as %s %s shows its texts', (widgetFamily, title, texts) => {
     expect(listTexts(renderLockScreen(getStateProps(title), widgetFamily))).toEqual(texts);

@@ -30,7 +30,7 @@ const LAYOUTS = { ring: RingLayout, savings: SavingsLayout, message: MessageLayo
 /** `width` and `height` are in dp, as the launcher reports them. Widget components cannot use hooks. */
 export function AndroidWidget({ content, palette, width, height }) {
   const Layout = LAYOUTS[content.layout];
-  const padding = height > COMPACT_MAX_HEIGHT ? 14 : 8;
+  const padding = height > COMPACT_MAX_HEIGHT ? 14 : 10;
   const backdrop = content.layout === 'savings' ? palette.savings.backdrop : palette.backdrop;
   return (
     <FlexWidget

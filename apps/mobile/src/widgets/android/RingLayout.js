@@ -97,8 +97,8 @@ function SmallRingLayout({ content, palette, width, height }) {
 }
 
 function MediumRingLayout({ content, palette, width, height }) {
-  const gap = 14;
-  const ringSize = Math.min(height, Math.round(width * 0.37));
+  const gap = 12;
+  const ringSize = Math.min(height, Math.round(width * 0.35));
   const columnWidth = width - ringSize - gap;
   return (
     <WidgetRow style={{ height: 'match_parent', flexGap: gap }}>

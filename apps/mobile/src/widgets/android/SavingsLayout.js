@@ -26,7 +26,7 @@ function GoalProgress({ progress, colors, width }) {
   );
 }
 
-export function SavingsLayout({ content, palette, width, isMedium }) {
+export function SavingsLayout({ content, palette, width, height, isMedium }) {
   const { text: color, track } = palette.savings;
   const textWidth = isMedium ? width * 0.6 : width;
   return (
@@ -36,7 +36,7 @@ export function SavingsLayout({ content, palette, width, isMedium }) {
           <WidgetText text={content.title} size={14} color={color} isHeavy />
           <WidgetText
             text={content.amount}
-            size={isMedium ? 34 : 28}
+            size={Math.min(isMedium ? 34 : 28, height / 4)}
             maxWidth={textWidth}
             color={color}
             isHeavy

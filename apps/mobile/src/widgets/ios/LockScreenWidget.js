@@ -29,7 +29,7 @@ export function LockScreenWidget({ content }, environment) {
   function renderInline() {
     return (
       <Label
-        title={ring ? `${content.streak} · ${ring.value} ${ring.shortCaption}` : content.detail}
+        title={ring ? `${content.streak} · ${ring.value} ${ring.caption}` : content.detail}
         systemImage={ring ? 'flame.fill' : 'leaf'}
         modifiers={rootModifiers}
       />
