@@ -1,5 +1,5 @@
 import { findReachedGoal, hasOpenAbsence, isGoalCompleted } from '@dwindle/taper';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { completeReachedGoal } from '../actions/goals';
 import { markNoticeSeen } from '../actions/notices';
@@ -10,38 +10,29 @@ import { useToday } from '../context/TodayContext';
 import { useCanInterrupt } from '../hooks/useCanInterrupt';
 import { useCommit } from '../hooks/useCommit';
 import { useCurrentMoment } from '../hooks/useCurrentMoment';
+import { useDebouncedEffect } from '../hooks/useDebouncedEffect';
 import { useGoals } from '../hooks/useGoals';
 import { useProgress } from '../hooks/useProgress';
 import { GoalReachedSheet } from '../screens/savings/GoalReachedSheet';
 
-// Leaves time for an undo toast, queued watch logs or another unprompted sheet to arrive first.
+// Longer than BadgeAwarder's debounce, so that the two sheets never open together.
 const DEBOUNCE_MS = 600;
-
-/** Calls `callback(goal)` once `goal` has been the same non-null object for `DEBOUNCE_MS`. */
-function useDebouncedGoal(goal, callback) {
-  const handleTimeout = useEffectEvent(callback);
-
-  useEffect(() => {
-    if (!goal) return undefined;
-    const timeoutId = setTimeout(() => handleTimeout(goal), DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [goal]);
-}
 
 function useGoalCompletion() {
   const allocation = useGoals();
   const progress = useProgress();
   const commit = useCommit();
   const getCurrentMoment = useCurrentMoment();
+  const canInterrupt = useCanInterrupt();
   const isUndoOpen = Boolean(useCurrentToast()?.onUndo);
   const isAbsenceOpen = hasOpenAbsence(useRecords('activity'), useToday());
   // A failed write is retried when the progress next changes, not in a loop.
   const [failedProgress, setFailedProgress] = useState(null);
 
-  // Completion is irreversible, so it waits for anything that could still lower the total.
-  const canComplete = !isUndoOpen && !isAbsenceOpen && progress !== failedProgress;
+  // Completion is irreversible, so it is blocked while a form, undo or absence is open.
+  const canComplete = canInterrupt && !isUndoOpen && !isAbsenceOpen && progress !== failedProgress;
 
-  useDebouncedGoal(canComplete ? findReachedGoal(allocation) : null, async () => {
+  useDebouncedEffect(canComplete ? findReachedGoal(allocation) : null, DEBOUNCE_MS, async () => {
     if (!(await commit(completeReachedGoal, getCurrentMoment()))) setFailedProgress(progress);
   });
 }
@@ -63,7 +54,7 @@ function useGoalCelebration() {
     goal => isGoalCompleted(goal) && !shownNotices.includes(getNoticeId(goal))
   );
 
-  useDebouncedGoal(canInterrupt ? dueGoal : null, async goal => {
+  useDebouncedEffect(canInterrupt ? dueGoal : null, DEBOUNCE_MS, async goal => {
     const noticeId = getNoticeId(goal);
     openSheet(GoalReachedSheet, { goal });
     if (!(await commit(markNoticeSeen, noticeId))) setUnsavedNotices(ids => [...ids, noticeId]);

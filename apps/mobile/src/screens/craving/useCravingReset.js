@@ -31,10 +31,11 @@ export function useCravingReset() {
   const { openSheet } = useSheets();
   const craving = useCraving();
   const { elapsedS, isRunning, readElapsedSeconds, restartTimer } = useResetTimer();
-  const [earlierRoundsS, setEarlierRoundsS] = useState(0);
+  const [previousDurationS, setPreviousDurationS] = useState(0);
 
   function getTimedCraving() {
-    return { ...craving, durationS: earlierRoundsS + readElapsedSeconds() };
+    const currentDurationS = isRunning ? readElapsedSeconds() : elapsedS;
+    return { ...craving, durationS: previousDurationS + currentDurationS };
   }
 
   function closeReset() {
@@ -72,7 +73,7 @@ export function useCravingReset() {
     const result = await openSheet(CravingSlipSheet, { craving: timedCraving });
     if (result === 'logged') closeReset();
     if (result === 'restart') {
-      setEarlierRoundsS(timedCraving.durationS);
+      setPreviousDurationS(timedCraving.durationS);
       restartTimer();
     }
   }

@@ -32,7 +32,7 @@ export function GoalSheet({ goal, onClose }) {
   const footer = isReadOnly ? (
     <>
       <Button label="See Dwindle Plus" onPress={() => onClose('unlock')} />
-      <Button label="Delete goal" variant="danger" onPress={() => onClose('delete')} />
+      <Button label="Delete goal" variant="plain" onPress={() => onClose('delete')} />
     </>
   ) : (
     <>

@@ -51,7 +51,7 @@ export function SavingsScreen() {
   const runWithPlus = usePlusGate('goals');
   const { openSheet } = useSheets();
 
-  const waitingGoals = goals.filter(goal => goal !== activeGoal && !isGoalCompleted(goal));
+  const pendingGoals = goals.filter(goal => goal !== activeGoal && !isGoalCompleted(goal));
   const completedGoals = goals.filter(isGoalCompleted).reverse();
 
   function openGoalEditor(goalId) {
@@ -83,7 +83,7 @@ export function SavingsScreen() {
       <SavingsTiles />
       <AvoidedCansCard />
       <SkipButton />
-      <GoalList title="Up next" goals={waitingGoals} />
+      <GoalList title="Up next" goals={pendingGoals} />
       <GoalList title="Reached" goals={completedGoals} />
       <Button
         label="How this is counted"
