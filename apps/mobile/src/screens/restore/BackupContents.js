@@ -16,7 +16,11 @@ function PlanRow({ plan }) {
   const { formatCans, formatLongDay } = useFormat();
   if (!plan) {
     return (
-      <ListRow icon="help-outline" title="No plan" subtitle="You will set one up afterwards." />
+      <ListRow
+        icon="help-outline"
+        title="No plan"
+        subtitle="Give your original answers again next. The plan will run from your first log."
+      />
     );
   }
   return (

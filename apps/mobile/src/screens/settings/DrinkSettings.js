@@ -23,7 +23,7 @@ export function DrinkSettings() {
         <ListRow
           icon="earth-outline"
           title="Market"
-          value={market ? getMarketName(market) : 'Not set'}
+          subtitle={market ? getMarketName(market) : 'Not set'}
           onPress={() => openSheet(MarketSheet)}
         />
       </ListCard>
