@@ -2,48 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import bwipjs from 'bwip-js';
-
-import { getLaunchOptions } from './browser.js';
+import { createBarcodeVideo, getCameraLaunchOptions } from './barcodeVideo.js';
 import { test as baseTest } from './fixtures.js';
-
-const WIDTH = 480;
-const HEIGHT = 960;
-const SYMBOL_TOP = 235;
-const BAR_MODULE = { width: 2, height: 110 };
-const QR_MODULE = { width: 6, height: 6 };
-const LUMA = { dark: 16, light: 220 };
-const NEUTRAL_CHROMA = 128;
-
-/** Returns the modules of a symbol in row-major order, true where dark, and their layout. */
-function encodeSymbol(symbology, text) {
-  const [{ sbs: runLengths, pixs: modules, pixx: columnCount }] = bwipjs.raw(symbology, text);
-  if (runLengths) {
-    const row = runLengths.flatMap((length, index) => Array(length).fill(index % 2 === 0));
-    return { modules: row, columnCount: row.length, moduleSize: BAR_MODULE };
-  }
-  return { modules: modules.map(Boolean), columnCount, moduleSize: QR_MODULE };
-}
-
-function drawSymbol(luma, { modules, columnCount, moduleSize }) {
-  const symbolLeft = Math.floor((WIDTH - columnCount * moduleSize.width) / 2);
-  modules.forEach((isDark, index) => {
-    if (!isDark) return;
-    const left = symbolLeft + (index % columnCount) * moduleSize.width;
-    const top = SYMBOL_TOP + Math.floor(index / columnCount) * moduleSize.height;
-    for (let row = top; row < top + moduleSize.height; row++) {
-      luma.fill(LUMA.dark, row * WIDTH + left, row * WIDTH + left + moduleSize.width);
-    }
-  });
-}
-
-/** Returns a YUV4MPEG2 video of one frame, which is blank without a `symbol`. */
-function createVideo(symbol) {
-  const luma = Buffer.alloc(WIDTH * HEIGHT, LUMA.light);
-  if (symbol) drawSymbol(luma, symbol);
-  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
-  return Buffer.concat([Buffer.from(header), luma, Buffer.alloc(luma.length / 2, NEUTRAL_CHROMA)]);
-}
 
 /** Journeys whose Chromium has a permitted camera, which films what the `camera` fixture shows it. */
 export const test = baseTest.extend({
@@ -59,23 +19,17 @@ export const test = baseTest.extend({
   ],
 
   launchOptions: [
-    ({ videoPath }, provide) =>
-      provide(
-        getLaunchOptions([
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-video-capture=${videoPath}`,
-        ])
-      ),
+    ({ videoPath }, provide) => provide(getCameraLaunchOptions(videoPath)),
     { scope: 'worker' },
   ],
 
   camera: [
     async ({ videoPath }, provide) => {
-      await writeFile(videoPath, createVideo());
+      await writeFile(videoPath, createBarcodeVideo());
       await provide({
         // Chromium rereads the open file for each frame, so it is overwritten in place.
-        showCode: (text, symbology = 'ean13') =>
-          writeFile(videoPath, createVideo(encodeSymbol(symbology, text)), { flag: 'r+' }),
+        showCode: (text, symbology) =>
+          writeFile(videoPath, createBarcodeVideo(text, symbology), { flag: 'r+' }),
       });
     },
     { auto: true },
