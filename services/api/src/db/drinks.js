@@ -60,8 +60,11 @@ export async function upsertImportedDrinks(database, drinks) {
 }
 
 async function selectDrinksByBarcode(database, barcodes) {
+  // The name makes pg prepare the statement once for each connection.
   const { rows } = await runQuery(
-    database.raw(`select ${DRINK_COLUMNS} from drinks where barcode = any(?)`, [barcodes])
+    database
+      .raw(`select ${DRINK_COLUMNS} from drinks where barcode = any(?)`, [barcodes])
+      .options({ name: 'select_drinks_by_barcode' })
   );
   return barcodes.map(barcode => rows.find(row => row.barcode === barcode) ?? null);
 }
