@@ -27,5 +27,11 @@ export function createPlan({ id, startDate, answers }) {
 export function addFirstPlan(records, input) {
   const usualDrink = createStoredDrink({ ...input.answers.drink, favorite: true });
   const otherDrinks = records.drinks.filter(drink => drink.id !== usualDrink.id);
-  return { ...records, plan: createPlan(input), drinks: [usualDrink, ...otherDrinks] };
+  // A recovered backup can have logs but no plan, and the new plan must cover their days.
+  const [startDate] = [input.startDate, ...records.drinkLogs.map(log => log.day)].sort();
+  return {
+    ...records,
+    plan: createPlan({ ...input, startDate }),
+    drinks: [usualDrink, ...otherDrinks],
+  };
 }

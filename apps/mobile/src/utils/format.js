@@ -46,13 +46,15 @@ export function createNumberFormatters(languageTag, currency) {
 function createDateFormatters({ regionCode, uses24HourClock }, today) {
   const isMonthFirst = MONTH_FIRST_REGIONS.includes(regionCode);
 
-  function formatDate(day, monthPattern) {
+  function needsYear(day) {
+    const isNearby = Math.abs(countDaysBetween(today, day)) <= NEARBY_DAY_COUNT;
+    return !isNearby && day.slice(0, 4) !== today.slice(0, 4);
+  }
+
+  function formatDate(day, monthPattern, hasYear = needsYear(day)) {
     const pattern = isMonthFirst ? `${monthPattern} d` : `d ${monthPattern}`;
     const yearPattern = isMonthFirst ? ', yyyy' : ' yyyy';
-    const isYearObvious =
-      day.slice(0, 4) === today.slice(0, 4) ||
-      Math.abs(countDaysBetween(today, day)) <= NEARBY_DAY_COUNT;
-    return format(parseISO(day), isYearObvious ? pattern : pattern + yearPattern);
+    return format(parseISO(day), hasYear ? pattern + yearPattern : pattern);
   }
 
   function formatDay(day) {
@@ -66,7 +68,9 @@ function createDateFormatters({ regionCode, uses24HourClock }, today) {
   function formatDayRange(from, to) {
     if (from === to) return formatDay(from);
     const canOmitMonth = !isMonthFirst && from.slice(0, 7) === to.slice(0, 7);
-    return `${canOmitMonth ? Number(from.slice(8)) : formatDay(from)} to ${formatDay(to)}`;
+    const hasYear = needsYear(from) || needsYear(to);
+    const start = canOmitMonth ? Number(from.slice(8)) : formatDate(from, 'MMM', hasYear);
+    return `${start} to ${formatDate(to, 'MMM', hasYear)}`;
   }
 
   function formatRelativeDay(day) {

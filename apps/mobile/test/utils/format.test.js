@@ -45,6 +45,10 @@ test('a range within one month names the month once', () => {
   expect(british.formatDayRange('2027-01-14', '2027-01-20')).toBe('14 to 20 Jan');
 });
 
+test('a range shows the year at both ends or at neither', () => {
+  expect(british.formatDayRange('2027-01-07', '2028-02-09')).toBe('7 Jan 2027 to 9 Feb 2028');
+});
+
 test.each([
   ['00:30', '12:30 AM'],
   ['12:00', '12:00 PM'],

@@ -10,11 +10,12 @@ import { TodayLogs } from './TodayLogs';
 export function TodayScreen() {
   return (
     <Screen isTab header={<TodayHeader />}>
-      <TodayNotice />
+      <TodayNotice isAboveBudget />
       <BudgetCard />
       <CaffeineCard />
       <FavoriteChips />
       <TodayActions />
+      <TodayNotice />
       <TodayLogs />
     </Screen>
   );

@@ -11,7 +11,7 @@ import {
 import { corners, spacing } from '../../../styles';
 
 /**
- * The card at the top of Today. `children` are its controls. `onDismiss` adds a close button, and
+ * The frame of a `TodayNotice`. `children` are its controls. `onDismiss` adds a close button, and
  * `isHighlighted` draws the card on the action gradient.
  */
 export function NoticeCard({ icon, title, message, isHighlighted = false, onDismiss, children }) {

@@ -19,14 +19,21 @@ const COMPONENT_BY_KIND = {
   caffeineRise: CaffeineRiseNotice,
 };
 
-/** Shows at most one card. The reminder offer has the lowest priority. */
-export function TodayNotice() {
+// These concern the plan itself. The other cards go below the buttons, to keep those in view.
+const KINDS_ABOVE_BUDGET = ['absence', 'adjustment', 'target'];
+
+/**
+ * Shows the one card that is due, if it belongs at this position on the screen.
+ * The reminder offer has the lowest priority.
+ */
+export function TodayNotice({ isAboveBudget = false }) {
   const commit = useCommit();
   const progress = useProgress();
   const activity = useRecords('activity');
   const seenNotices = useRecords('seenNotices');
 
   const notice = findDueNotice(progress, { activity, seenNotices });
+  if (KINDS_ABOVE_BUDGET.includes(notice?.kind) !== isAboveBudget) return null;
   if (!notice) return <ReminderOffer />;
 
   const Notice = COMPONENT_BY_KIND[notice.kind];

@@ -5,7 +5,7 @@ export function WithdrawalNotice({ onDismiss }) {
     <NoticeCard
       icon="heart-outline"
       title="Your first step down"
-      message="Less caffeine can bring headaches, tiredness or a low mood. That tends to start within a day, peak by the second and pass in 2 to 9 days. If it is severe or goes on, talk to a doctor."
+      message="Less caffeine can bring withdrawal, most often a headache. It tends to start within a day, peak by the second and pass in 2 to 9 days. If it is severe or goes on, talk to a doctor."
       onDismiss={onDismiss}
     />
   );
