@@ -40,7 +40,7 @@ export function createLog(id, { day = '2027-01-06', ...overrides } = {}) {
 }
 
 export function createHistory(logCount, logsPerDay, overrides) {
-  const drinkLogs = Array.from({ length: logCount }, (unused, index) => {
+  const drinkLogs = Array.from({ length: logCount }, (_, index) => {
     const day = addDays('2027-01-01', Math.floor(index / logsPerDay));
     return createLog(String(index).padStart(21, '0'), { day, ...overrides });
   });

@@ -1,3 +1,4 @@
+import { addFirstPlan } from '../../src/actions/onboarding';
 import { createBackup, parseBackup, salvageRecords } from '../../src/storage';
 import storageFixture from '../fixtures/storageVersion1.json';
 import {
@@ -69,6 +70,15 @@ test('logs salvaged without a profile make a backup that restores', async () => 
   const text = await createBackup({ ...contents, exportedAt }, createMemoryPhotos());
 
   expect(listLogIds(parseBackup(text).records)).toEqual(['log-1', 'log-2', 'log-3']);
+});
+
+test('a plan set up over salvaged logs starts on the day of the first log', async () => {
+  const { records } = await salvageRecords(createFixtureStorage({ [PROFILE_KEY]: '' }));
+  const answers = { ...FIXTURE_RECORDS.plan, cansPerDay: 2, drink: FIXTURE_RECORDS.drinks[0] };
+
+  const { plan } = addFirstPlan(records, { id: 'plan-new', startDate: '2027-01-06', answers });
+
+  expect(plan.startDate).toBe('2026-12-10');
 });
 
 test('a salvage rejects when no key is readable', async () => {
