@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { setVisibilityState } from './support/visibility.js';
 
 /** Opens the reset with Date.now() fixed, so that only `app.advanceClock` moves the timer. */
 async function startReset(app, page, sample = {}) {
@@ -11,14 +12,6 @@ async function startReset(app, page, sample = {}) {
 async function finishReset(app) {
   await app.advanceClock(90_000);
   await expect(app.getText('Passed?')).toBeVisible();
-}
-
-/** react-native-web derives AppState from the document's visibility. */
-function setVisibility(page, visibilityState) {
-  return page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
 }
 
 async function readStoredEvents(page, collection) {
@@ -96,9 +89,9 @@ test.describe('on the first day', () => {
   test('backgrounding the app stores the duration without a prompt', async ({ app, page }) => {
     await app.advanceClock(20_000);
 
-    await setVisibility(page, 'hidden');
+    await setVisibilityState(page, 'hidden');
     await app.advanceClock(600_000);
-    await setVisibility(page, 'visible');
+    await setVisibilityState(page, 'visible');
 
     await expect(app.getControl('Craving')).toBeVisible();
     await expectStoredEvents(page, 'cravings', [{ outcome: null, durationS: 20 }]);
