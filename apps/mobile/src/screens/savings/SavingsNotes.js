@@ -53,7 +53,7 @@ export function SavingsNotes() {
       {deficit > 0 && (
         <ListRow
           title={`${formatters.formatMoney(deficit)} to make up first`}
-          subtitle="Extra cans used more than the jar held. After that it fills again."
+          subtitle="More came off than the jar held. After that it fills again."
         />
       )}
       {isCompletionBlocked && (
