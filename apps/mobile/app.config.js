@@ -17,6 +17,15 @@ module.exports = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    // expo-widgets uses the app group's UserDefaults, and declares no reason for it.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,
