@@ -8,17 +8,17 @@ import {
   assertModulesLinked,
   assertPhoneApp,
   assertWatch,
+  assertWidgetImageAccess,
   assertWidgets,
 } from './prebuild/assertions.js';
 import { generateProject } from './prebuild/generateProject.js';
 
 const MODULES_BY_PART = {
   watch: { ios: ['react-native-watch-connectivity'] },
-  widgets: {
-    ios: ['expo-widgets'],
-    android: ['react-native-android-widget', 'widget-image-access'],
-  },
+  widgets: { ios: ['expo-widgets'], android: ['react-native-android-widget'] },
   billing: { ios: ['store-billing'], android: ['store-billing'] },
+  'backup exclusion': { ios: ['backup-exclusion'] },
+  'widget image access': { android: ['widget-image-access'] },
 };
 
 const VARIANTS = [
@@ -39,6 +39,7 @@ async function checkVariant({ workspace, omittedPart }) {
     assertPhoneApp(project);
     assertWatch(project, omittedPart !== 'watch');
     assertWidgets(project, omittedPart !== 'widgets');
+    assertWidgetImageAccess(project, !['widgets', 'widget image access'].includes(omittedPart));
     for (const [part, modulesByPlatform] of Object.entries(MODULES_BY_PART)) {
       assertModulesLinked(project, modulesByPlatform, part !== omittedPart);
     }

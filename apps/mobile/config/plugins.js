@@ -10,6 +10,8 @@ const APP_PLUGINS = [
   // Mods run in reverse order of registration, so the first plugin sees all the others' output.
   require.resolve('./withoutUnusedCapabilities'),
   require.resolve('./withAsyncStorageSize'),
+  // Without the UIScene life cycle, an app built with Xcode 27 crashes at launch.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   [
     'expo-camera',
     { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },
@@ -39,10 +41,10 @@ function listPlugins(projectRoot) {
     plugins.push(['expo-widgets', IOS_WIDGET_OPTIONS]);
   }
   if (!android.exclude.includes('react-native-android-widget')) {
-    plugins.push(
-      ['react-native-android-widget', ANDROID_WIDGET_OPTIONS],
-      require.resolve('./withPrivateWidgetImages')
-    );
+    plugins.push(['react-native-android-widget', ANDROID_WIDGET_OPTIONS]);
+    if (!android.exclude.includes('widget-image-access')) {
+      plugins.push(require.resolve('./withPrivateWidgetImages'));
+    }
   }
   if (!ios.exclude.includes('react-native-watch-connectivity')) {
     const targetsDirectory = path.join(__dirname, '..', 'targets');
