@@ -30,8 +30,7 @@ export function createWatchStandIn(devState) {
     const previousRecords = getRecords();
     const records = receiveState(previousRecords, JSON.parse(latestStateJson));
     devState.setValue('watchRecords', records);
-    if (records.queue.length > 0 && records.queue.length < previousRecords.queue.length)
-      sendQueue();
+    if (records.queue.length < previousRecords.queue.length) sendQueue();
   }
 
   devState.subscribe(name => {

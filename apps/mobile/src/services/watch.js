@@ -4,8 +4,9 @@ import { Platform, TurboModuleRegistry } from 'react-native';
 function createAppleWatch({ updateApplicationContext, watchEvents }) {
   let latestJson = null;
 
+  // WatchConnectivity skips a context equal to the previous one, so `sentAtMs` makes each differ.
   function resendState() {
-    if (latestJson !== null) updateApplicationContext({ json: latestJson });
+    if (latestJson !== null) updateApplicationContext({ json: latestJson, sentAtMs: Date.now() });
   }
 
   function sendState(json) {
