@@ -3,9 +3,10 @@ import { addDays, clampDayToPlan, countDaysBetween } from './days.js';
 import { countDaysFree, getDaySummary } from './daySummary.js';
 import { getLimitLevel } from './limits.js';
 import { deriveProgress } from './progress.js';
+import { getDailyShare } from './quotas.js';
 import { deriveGoals } from './savings/goals.js';
 import { countStreaks } from './streaks.js';
-import { getWeekOf } from './weeks.js';
+import { getWeekOf, isOverQuota } from './weeks.js';
 
 const FUTURE_DAY_COUNT = 14;
 
@@ -32,7 +33,23 @@ function summarizeWeek(progress, day) {
     );
     return { usage, caffeineMg, isKept, isSlipDay };
   });
-  return { index, used, quota, finishedDays };
+  return { index, startDate, used, quota, finishedDays };
+}
+
+/**
+ * Lists the possible `{ quota, share }` of `day`, for a watch whose cans are not stored yet. The
+ * index is the number of weeks over quota, from the week of `firstDay` to the one before `day`.
+ */
+function listBudgets(progress, firstDay, day) {
+  const weeks = progress.weeks.slice(
+    getWeekOf(progress, firstDay).index,
+    getWeekOf(progress, day).index + 1
+  );
+  const appliedHoldCount = weeks.slice(0, -1).filter(isOverQuota).length;
+  return weeks.map((_, holdCount) => {
+    const { quota } = weeks.at(-1 - Math.max(0, holdCount - appliedHoldCount));
+    return { quota, share: getDailyShare(quota) };
+  });
 }
 
 function projectDay({ plan, skips, goals }, progress, day) {
@@ -40,12 +57,11 @@ function projectDay({ plan, skips, goals }, progress, day) {
   const todayIndex = countDaysBetween(plan.startDate, day);
   const skipsToday = skips.filter(skip => clampDayToPlan(plan, skip.day) === day).length;
   const { saved } = sumCansAvoided({ plan, usage: daily.usage, todayIndex, skipsToday });
-  const { usage, share, caffeineMg } = getDaySummary(progress, day);
+  const { usage, caffeineMg } = getDaySummary(progress, day);
   return {
     day,
     week: summarizeWeek(progress, day),
     usage,
-    share,
     streak: countStreaks(daily, todayIndex).currentStreak,
     daysFree: countDaysFree({ daily, dayIndex: todayIndex }),
     caffeineMg,
@@ -60,9 +76,10 @@ function projectDays(records, today) {
   const firstDay = clampDayToPlan(records.plan, today);
   // Quotas and slips never depend on later days, so the last day's progress serves every day.
   const progress = deriveProgress(records, addDays(firstDay, FUTURE_DAY_COUNT));
-  return Array.from({ length: FUTURE_DAY_COUNT + 1 }, (_, offset) =>
-    projectDay(records, progress, addDays(firstDay, offset))
-  );
+  return Array.from({ length: FUTURE_DAY_COUNT + 1 }, (_, offset) => {
+    const day = addDays(firstDay, offset);
+    return { ...projectDay(records, progress, day), budgets: listBudgets(progress, firstDay, day) };
+  });
 }
 
 /**

@@ -49,6 +49,19 @@ describe('the days of a snapshot', () => {
     expect([days[1].week.quota, days[8].week.quota]).toEqual([11, 9]);
   });
 
+  test('list a budget for each number of earlier weeks over quota', () => {
+    expect(createSnapshotOnDay(13).days[8].budgets).toEqual([
+      { quota: 7, share: 1 },
+      { quota: 9, share: 1.5 },
+      { quota: 11, share: 2 },
+    ]);
+  });
+
+  test('do not apply a stored hold to their budgets twice', () => {
+    const { days } = createSnapshotOnDay(13, { drinkLogs: createDailyLogs(7, [12]) });
+    expect(days[8].budgets.map(budget => budget.quota)).toEqual([9, 9, 11]);
+  });
+
   test('start each morning without caffeine', () => {
     const { days } = createSnapshotOnDay(0, { drinkLogs: [createLog(0, { caffeineMg: 350 })] });
     expect(days[0]).toMatchObject({ caffeineMg: 350, caffeineLevel: 'amber' });
@@ -61,11 +74,10 @@ describe('the days of a snapshot', () => {
         for (const entry of createSnapshotOnDay(dayIndex, records).days) {
           const progress = deriveProgress(records, entry.day);
           const { index, used, quota } = progress.currentWeek;
-          const { usage, share, caffeineMg } = getDaySummary(progress, entry.day);
+          const { usage, caffeineMg } = getDaySummary(progress, entry.day);
           expect(entry).toMatchObject({
             week: { index, used, quota },
             usage,
-            share,
             caffeineMg,
             streak: progress.currentStreak,
             daysFree: countDaysFree(progress),

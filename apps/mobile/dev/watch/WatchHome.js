@@ -6,37 +6,27 @@ import { WatchButton, WatchRing, WatchText } from './watchControls';
 
 const CONFIRMATION_MS = 2000;
 
-function describeRing({ used, quota, daysFree }) {
-  if (quota === 0)
-    return { value: daysFree, caption: daysFree === 1 ? 'day free' : 'days free', fraction: 1 };
-  return {
-    value: used,
-    caption: quota === 1 ? 'of 1 can' : `of ${quota} cans`,
-    fraction: Math.min(1, used / quota),
-  };
-}
-
 function BudgetSummary({ today, colors }) {
-  const { value, caption, fraction } = describeRing(today);
-  const ringColor = today.quota > 0 || today.used > 0 ? colors.action[1] : colors.green;
+  const { ringValue, ringCaption, ringFraction } = today;
+  const ringColor = today.isCanFree ? colors.green : colors.action[1];
   return (
     <View
       role="img"
-      aria-label={`${value} ${caption}, ${today.streak} day streak`}
+      aria-label={`${ringValue} ${ringCaption}, ${today.streak} day streak`}
       style={styles.summary}
     >
       <WatchRing
         size={86}
         lineWidth={8}
-        fraction={fraction}
+        fraction={ringFraction}
         color={ringColor}
         trackColor={colors.line}
       >
         <WatchText size={24} color={colors.ink} isHeavy>
-          {value}
+          {ringValue}
         </WatchText>
         <WatchText size={11} color={colors.softInk}>
-          {caption}
+          {ringCaption}
         </WatchText>
       </WatchRing>
       <View style={styles.streak}>

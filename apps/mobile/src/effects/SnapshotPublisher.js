@@ -37,7 +37,7 @@ export function SnapshotPublisher() {
     try {
       const storedRecords = await readStoredRecords(store);
       const snapshot = createSnapshot(storedRecords, today, THEMES[themeId]);
-      watch.sendState(serializeWatchState(snapshot, storedRecords));
+      watch.sendState(serializeWatchState(snapshot, storedRecords, format));
       await widgets.publishTimelines(
         createWidgetTimelines(snapshot, { format, canUsePlusWidgets })
       );

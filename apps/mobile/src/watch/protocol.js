@@ -2,6 +2,8 @@
 import { getDrinkTitle } from '@dwindle/catalog';
 import { validateWatchAction } from '@dwindle/schemas';
 
+import { describeWeek } from '../utils/describeWeek';
+
 export const PROTOCOL_VERSION = 1;
 
 // Twice the watch's maximum batch size, so that a whole batch is always confirmed.
@@ -30,21 +32,30 @@ function pickColors({ backdrop, action, onAction, card, line, ink, softInk, link
   return { backdrop, action, onAction, card, line, ink, softInk, link, green: green.fill };
 }
 
-function pickDay({ day, week, usage, share, streak, daysFree }) {
+function describeBudget({ quota, share }, format) {
+  const week = { used: 0, quota };
+  return {
+    quota,
+    share,
+    singularCaption: describeWeek(week, 1, format).ringCaption,
+    pluralCaption: describeWeek(week, 2, format).ringCaption,
+  };
+}
+
+function describeDay({ day, week, usage, streak, daysFree, budgets }, format) {
   return {
     day,
-    weekIndex: week.index,
+    weekStartDay: week.startDate,
     used: week.used,
-    quota: week.quota,
     usage,
-    share,
     streak,
     daysFree,
+    budgets: budgets.map(budget => describeBudget(budget, format)),
   };
 }
 
 /** `records` must be stored already: the watch forgets each action that the state confirms. */
-export function serializeWatchState(snapshot, { plan, settings, watchReceipts }) {
+export function serializeWatchState(snapshot, { plan, settings, watchReceipts }, format) {
   const { favorite } = snapshot;
   return JSON.stringify({
     version: PROTOCOL_VERSION,
@@ -58,7 +69,7 @@ export function serializeWatchState(snapshot, { plan, settings, watchReceipts })
         caffeineMg: favorite.caffeineMg,
       },
       colors: pickColors(snapshot.colors.dark),
-      days: snapshot.days.map(pickDay),
+      days: snapshot.days.map(entry => describeDay(entry, format)),
     },
     confirmedIds: listConfirmedIds(watchReceipts),
   });

@@ -6,6 +6,7 @@ import { MAX_BATCH_SIZE, projectDay } from '../../dev/watch/watchRecords';
 import { createEmptyRecords } from '../../src/storage';
 import { THEMES } from '../../src/styles';
 import { getBreathPhase } from '../../src/utils/breathing';
+import { createFormatters } from '../../src/utils/format';
 import { parseActionBatch, serializeWatchState } from '../../src/watch/protocol';
 import { createExampleRecords, TODAY } from '../widgets/exampleRecords';
 import batch from './examples/batch.json';
@@ -16,7 +17,9 @@ import projections from './examples/projections.json';
 import state from './examples/state.json';
 
 function createState(records) {
-  return JSON.parse(serializeWatchState(createSnapshot(records, TODAY, THEMES.peach), records));
+  const format = createFormatters({ languageTag: 'en-GB', regionCode: 'GB' }, 'GBP', TODAY);
+  const snapshot = createSnapshot(records, TODAY, THEMES.peach);
+  return JSON.parse(serializeWatchState(snapshot, records, format));
 }
 
 function createReceipts(count, at) {
