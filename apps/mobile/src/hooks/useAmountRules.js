@@ -3,17 +3,19 @@ import { parseAmount } from '@dwindle/taper';
 import { useServices } from '../context/ServicesContext';
 import { useFormat } from './useFormat';
 
-/** Returns `parseText` and a `FormField` validator for a typed number in an inclusive range. */
-export function useAmountRules({ min, max }, example) {
+/**
+ * Returns the rules of a typed number in an inclusive range:
+ * - `initialText` is `storedAmount` formatted, or '' without one;
+ * - `validateText(text)` returns true or an error message;
+ * - `parseText(text)` returns the amount, or null if `text` is invalid.
+ */
+export function useAmountRules({ min, max }, example, storedAmount = null) {
   const { languageTag } = useServices().locale;
   const { formatNumber } = useFormat();
-
-  function parseText(text) {
-    return parseAmount(text, languageTag);
-  }
+  const initialText = storedAmount === null ? '' : formatNumber(storedAmount);
 
   function validateText(text) {
-    const amount = parseText(text);
+    const amount = parseAmount(text, languageTag);
     if (text.trim() === '') return `Enter a number, like ${formatNumber(example)}.`;
     if (/^\s*[-−]/.test(text)) return 'Enter it without the minus sign.';
     if (amount === null) return `That does not read as a number. Try ${formatNumber(example)}.`;
@@ -22,5 +24,11 @@ export function useAmountRules({ min, max }, example) {
     return true;
   }
 
-  return { parseText, validateText };
+  function parseText(text) {
+    // `initialText` is rounded to two decimals, and some currencies have three.
+    if (text === initialText) return storedAmount;
+    return validateText(text) === true ? parseAmount(text, languageTag) : null;
+  }
+
+  return { initialText, validateText, parseText };
 }

@@ -8,10 +8,10 @@ import { useToast } from '../../context/ToastContext';
 import { useToday } from '../../context/TodayContext';
 import { WRITE_FAILED_TOAST } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { createId } from '../../utils/ids';
 import { PreviewTable } from './PreviewTable';
 import { StepScreen } from './StepScreen';
-import { useMoneyFormat } from './useMoneyFormat';
 
 export function PreviewStep({ step, answers }) {
   const store = useStore();

@@ -1,26 +1,23 @@
 import { getDrinkTitle } from '@dwindle/catalog';
-import { LIMITS } from '@dwindle/schemas';
 import { DAYS_PER_WEEK, DAYS_PER_YEAR } from '@dwindle/taper';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { FormField, ListCard, ListRow, StatTile, StatTileRow } from '../../components/common';
+import { AmountField } from '../../components/AmountField';
+import { ListCard, ListRow, StatTile, StatTileRow } from '../../components/common';
 import { CurrencySheet } from '../../components/CurrencySheet';
 import { useSheets } from '../../context/SheetContext';
-import { useAmountRules } from '../../hooks/useAmountRules';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { usePriceField } from '../../hooks/usePriceField';
 import { StepScreen } from './StepScreen';
-import { useMoneyFormat } from './useMoneyFormat';
-
-const EXAMPLE_PRICE = 1.49;
 
 export function PriceStep({ step, answers, onChange }) {
   const { openSheet } = useSheets();
   const { formatMoney, formatWholeMoney } = useMoneyFormat(answers.currency);
-  const { parseText, validateText } = useAmountRules(LIMITS.pricePerCan, EXAMPLE_PRICE);
+  const priceField = usePriceField(answers.currency);
   const { control, handleSubmit } = useForm({ defaultValues: { priceText: answers.priceText } });
   const priceText = useWatch({ control, name: 'priceText' });
 
-  const isValid = validateText(priceText) === true;
-  const pricePerCan = parseText(priceText);
+  const pricePerCan = priceField.rules.parseText(priceText);
   const dailyCost = pricePerCan * answers.cansPerDay;
 
   const submitPrice = handleSubmit(() => {
@@ -45,20 +42,17 @@ export function PriceStep({ step, answers, onChange }) {
       subtitle={`Roughly what you pay for ${getDrinkTitle(answers.drink)}. Each can you skip saves that much.`}
       buttonProps={{ onPress: submitPrice }}
     >
-      <FormField
+      <AmountField
+        {...priceField}
         control={control}
         name="priceText"
-        validate={validateText}
-        label="Price per can"
-        hint={isValid && `${formatMoney(pricePerCan)} a can`}
-        inputMode="decimal"
         autoFocus
         onSubmitEditing={submitPrice}
       />
       <ListCard>
         <ListRow title="Currency" value={answers.currency} onPress={chooseCurrency} />
       </ListCard>
-      {isValid && (
+      {pricePerCan !== null && (
         <StatTileRow>
           <StatTile value={formatMoney(dailyCost * DAYS_PER_WEEK)} label="a week now" />
           <StatTile value={formatWholeMoney(dailyCost * DAYS_PER_YEAR)} label="a year now" />

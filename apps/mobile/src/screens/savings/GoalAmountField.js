@@ -1,6 +1,7 @@
 import { countIncrements } from '@dwindle/taper';
 
-import { FormField, Note } from '../../components/common';
+import { AmountField } from '../../components/AmountField';
+import { Note } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
 
@@ -8,26 +9,24 @@ import { useProgress } from '../../hooks/useProgress';
 export function GoalAmountField({ form, availableAmount }) {
   const { pricePerCan } = useProgress();
   const { formatCans, formatMoney } = useFormat();
-  const { control, targetAmount, validateAmount } = form;
-  const isValid = targetAmount !== null;
+  const { control, targetAmount, amountRules } = form;
 
-  function describeTarget() {
-    const canCount = countIncrements(targetAmount, pricePerCan);
-    const amountText = formatMoney(targetAmount);
+  function describeTarget(amount) {
+    const canCount = countIncrements(amount, pricePerCan);
+    const amountText = formatMoney(amount);
     return canCount === null ? amountText : `${amountText}, or ${formatCans(canCount)}`;
   }
 
   return (
     <>
-      <FormField
+      <AmountField
         control={control}
         name="amountText"
-        validate={validateAmount}
         label="How much is it?"
-        hint={isValid && describeTarget()}
-        inputMode="decimal"
+        rules={amountRules}
+        getHint={describeTarget}
       />
-      {isValid && targetAmount <= availableAmount && (
+      {targetAmount !== null && targetAmount <= availableAmount && (
         <Note icon="checkmark-circle-outline">
           You have {formatMoney(availableAmount)} already, so this goal is reached as soon as you
           save it.

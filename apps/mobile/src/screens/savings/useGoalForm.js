@@ -2,7 +2,6 @@ import { LIMITS } from '@dwindle/schemas';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useAmountRules } from '../../hooks/useAmountRules';
-import { useFormat } from '../../hooks/useFormat';
 
 const EXAMPLE_AMOUNT = 120;
 
@@ -18,27 +17,19 @@ function validateName(text) {
  * amount, or null while it is invalid. `submitForm(onValid)` passes the input of `saveGoal`.
  */
 export function useGoalForm(goal) {
-  const { formatNumber } = useFormat();
-  const { parseText, validateText } = useAmountRules(LIMITS.goalAmount, EXAMPLE_AMOUNT);
-  const initialAmountText = goal ? formatNumber(goal.targetAmount) : '';
+  const amountRules = useAmountRules(LIMITS.goalAmount, EXAMPLE_AMOUNT, goal?.targetAmount);
   const { control, formState, handleSubmit, setFocus, setValue } = useForm({
     defaultValues: {
       name: goal?.name ?? '',
-      amountText: initialAmountText,
+      amountText: amountRules.initialText,
       photo: goal?.photoUri ? { photoUri: goal.photoUri } : null,
       shouldActivate: false,
     },
   });
 
-  function parseTargetAmount(text) {
-    // `initialAmountText` is rounded to two decimals, and some currencies have three.
-    if (goal && text === initialAmountText) return goal.targetAmount;
-    return validateText(text) === true ? parseText(text) : null;
-  }
-
   function submitForm(onValid) {
     return handleSubmit(({ name, amountText, ...fields }) =>
-      onValid({ ...fields, name: name.trim(), targetAmount: parseTargetAmount(amountText) })
+      onValid({ ...fields, name: name.trim(), targetAmount: amountRules.parseText(amountText) })
     )();
   }
 
@@ -54,9 +45,9 @@ export function useGoalForm(goal) {
   return {
     control,
     isDirty: formState.isDirty,
-    targetAmount: parseTargetAmount(useWatch({ control, name: 'amountText' })),
+    targetAmount: amountRules.parseText(useWatch({ control, name: 'amountText' })),
     validateName,
-    validateAmount: validateText,
+    amountRules,
     applySuggestedName,
     focusAmount,
     submitForm,

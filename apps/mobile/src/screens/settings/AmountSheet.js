@@ -1,37 +1,24 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, Column, FormField, OptionCard, Sheet } from '../../components/common';
-import { useAmountRules } from '../../hooks/useAmountRules';
+import { AmountField } from '../../components/AmountField';
+import { Button, Column, OptionCard, Sheet } from '../../components/common';
 import { DISCARD_PROMPT, useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 
 /**
- * Edits one number within `range`. `presets` are `[{ amount, title, subtitle }]`.
+ * A sheet around one `AmountField`. `presets` are `[{ amount, title, subtitle }]`.
  * `onSave(amount)` resolves with whether it was stored; if not, the sheet stays open.
  */
-export function AmountSheet({
-  title,
-  subtitle,
-  label,
-  initialAmount,
-  range,
-  example,
-  presets,
-  getHint,
-  onSave,
-  onClose,
-}) {
+export function AmountSheet({ title, subtitle, label, rules, presets, getHint, onSave, onClose }) {
   const { formatNumber } = useFormat();
   const requestConfirmation = useConfirm();
-  const { parseText, validateText } = useAmountRules(range, example);
-  const initialText = formatNumber(initialAmount);
+  const { initialText, parseText } = rules;
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { text: initialText } });
   const text = useWatch({ control, name: 'text' });
 
-  const amount = validateText(text) === true ? parseText(text) : null;
+  const amount = parseText(text);
   const isEdited = text !== initialText;
 
-  // `initialText` may be rounded, so it is never saved back.
   const submitAmount = handleSubmit(async () => {
     if (!isEdited || (await onSave(amount))) onClose();
   });
@@ -47,13 +34,12 @@ export function AmountSheet({
       footer={<Button label="Save" onPress={submitAmount} />}
       onClose={dismissSheet}
     >
-      <FormField
+      <AmountField
         control={control}
         name="text"
-        validate={validateText}
         label={label}
-        hint={amount !== null && getHint(isEdited ? amount : initialAmount)}
-        inputMode="decimal"
+        rules={rules}
+        getHint={getHint}
         autoFocus={!presets}
         selectTextOnFocus
         onSubmitEditing={submitAmount}

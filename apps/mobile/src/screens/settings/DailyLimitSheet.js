@@ -1,6 +1,7 @@
 import { LIMITS } from '@dwindle/schemas';
 
 import { setDailyLimit } from '../../actions/settings';
+import { useAmountRules } from '../../hooks/useAmountRules';
 import { useCommit } from '../../hooks/useCommit';
 import { AmountSheet } from './AmountSheet';
 
@@ -25,15 +26,14 @@ function getHint(limitMg) {
 
 export function DailyLimitSheet({ dailyLimitMg, onClose }) {
   const commit = useCommit();
+  const rules = useAmountRules(LIMITS.dailyLimitMg, ADULT_LIMIT_MG, dailyLimitMg);
 
   return (
     <AmountSheet
       title="Daily caffeine limit"
       subtitle="400 mg is the guidance for healthy adults. It counts coffee, tea and cola too, so go lower if you also drink those."
       label="Limit in mg"
-      initialAmount={dailyLimitMg}
-      range={LIMITS.dailyLimitMg}
-      example={ADULT_LIMIT_MG}
+      rules={rules}
       presets={PRESETS}
       getHint={getHint}
       onSave={limitMg => commit(setDailyLimit, limitMg)}

@@ -31,7 +31,7 @@ export function PlanSettings() {
           icon="pricetag-outline"
           title="Price per can"
           value={formatMoney(pricePerCan)}
-          onPress={() => openSheet(PriceSheet, { pricePerCan })}
+          onPress={() => openSheet(PriceSheet, { currency, pricePerCan })}
         />
         <ListRow icon="cash-outline" title="Currency" value={currency} onPress={chooseCurrency} />
         <ListRow

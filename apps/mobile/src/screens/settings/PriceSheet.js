@@ -1,25 +1,19 @@
-import { LIMITS } from '@dwindle/schemas';
-
 import { setPrice } from '../../actions/settings';
 import { useToday } from '../../context/TodayContext';
 import { useCommit } from '../../hooks/useCommit';
-import { useFormat } from '../../hooks/useFormat';
+import { usePriceField } from '../../hooks/usePriceField';
 import { AmountSheet } from './AmountSheet';
 
-export function PriceSheet({ pricePerCan, onClose }) {
+export function PriceSheet({ currency, pricePerCan, onClose }) {
   const today = useToday();
   const commit = useCommit();
-  const { formatMoney } = useFormat();
+  const priceField = usePriceField(currency, pricePerCan);
 
   return (
     <AmountSheet
       title="What does a can cost now?"
       subtitle="A new price counts from today. What you saved on earlier days stays as it is."
-      label="Price per can"
-      initialAmount={pricePerCan}
-      range={LIMITS.pricePerCan}
-      example={1.49}
-      getHint={amount => `${formatMoney(amount)} a can`}
+      {...priceField}
       onSave={amount => commit(setPrice, { pricePerCan: amount, today })}
       onClose={onClose}
     />

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
-import { createNumberFormatters } from '../../utils/format';
+import { useServices } from '../context/ServicesContext';
+import { createNumberFormatters } from '../utils/format';
 
 /** Returns the number formatters for a `currency` that is not stored in a plan yet. */
 export function useMoneyFormat(currency) {
