@@ -1,17 +1,15 @@
-import { hasOpenAbsence } from '@dwindle/taper';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { awardBadges, findUncelebratedBadge, markBadgeCelebrated } from '../actions/badges';
 import { useSheets } from '../context/SheetContext';
-import { useRecords, useStoreState } from '../context/StoreContext';
-import { useCurrentToast } from '../context/ToastContext';
-import { useCanInterrupt } from '../hooks/useCanInterrupt';
+import { useStoreState } from '../context/StoreContext';
 import { useCommit } from '../hooks/useCommit';
 import { useCurrentMoment } from '../hooks/useCurrentMoment';
-import { useDebouncedEffect } from '../hooks/useDebouncedEffect';
 import { useProgress } from '../hooks/useProgress';
 import { BadgeEarnedSheet } from '../screens/badges/BadgeEarnedSheet';
+import { useDebouncedEffect } from './useDebouncedEffect';
+import { useIsProgressSettled } from './useIsProgressSettled';
+import { useUnpromptedSheet } from './useUnpromptedSheet';
 
 // Leaves time for queued watch logs and a deep link to arrive. It is shorter than the delay of
 // GoalCompleter, so that the two sheets never open together.
@@ -21,11 +19,7 @@ function useBadgeStorage() {
   const commit = useCommit();
   const getCurrentMoment = useCurrentMoment();
   const progress = useProgress();
-  const activity = useRecords('activity');
-  const isUndoOpen = Boolean(useCurrentToast()?.onUndo);
-
-  // A badge is permanent, and both an undo and an estimate for an absence can add slip days.
-  const canAward = progress !== null && !isUndoOpen && !hasOpenAbsence(activity, progress.today);
+  const canAward = useIsProgressSettled();
 
   useDebouncedEffect(canAward ? progress : null, DEBOUNCE_MS, () =>
     commit(awardBadges, { progress, earnedAt: getCurrentMoment().at })
@@ -36,13 +30,9 @@ function useBadgeCelebration() {
   const navigation = useNavigation();
   const commit = useCommit();
   const { openSheet } = useSheets();
-  const canInterrupt = useCanInterrupt();
   const badge = useStoreState(state => findUncelebratedBadge(state.records));
-  // Prevents the sheet from reopening in a loop when the notice cannot be stored.
-  const [shownBadge, setShownBadge] = useState(null);
 
-  useDebouncedEffect(canInterrupt && badge !== shownBadge ? badge : null, DEBOUNCE_MS, async () => {
-    setShownBadge(badge);
+  useUnpromptedSheet(badge, DEBOUNCE_MS, async () => {
     commit(markBadgeCelebrated, badge);
     const shouldShare = await openSheet(BadgeEarnedSheet, { days: badge.days });
     if (shouldShare) navigation.navigate('ShareCard', { badgeDays: badge.days });

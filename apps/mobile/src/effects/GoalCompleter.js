@@ -1,19 +1,19 @@
-import { findReachedGoal, hasOpenAbsence, isGoalCompleted } from '@dwindle/taper';
+import { findReachedGoal, isGoalCompleted } from '@dwindle/taper';
 import { useState } from 'react';
 
 import { completeReachedGoal } from '../actions/goals';
 import { markNoticeSeen } from '../actions/notices';
 import { useSheets } from '../context/SheetContext';
 import { useRecords } from '../context/StoreContext';
-import { useCurrentToast } from '../context/ToastContext';
-import { useToday } from '../context/TodayContext';
-import { useCanInterrupt } from '../hooks/useCanInterrupt';
 import { useCommit } from '../hooks/useCommit';
 import { useCurrentMoment } from '../hooks/useCurrentMoment';
-import { useDebouncedEffect } from '../hooks/useDebouncedEffect';
 import { useGoals } from '../hooks/useGoals';
 import { useProgress } from '../hooks/useProgress';
 import { GoalReachedSheet } from '../screens/savings/GoalReachedSheet';
+import { useCanInterrupt } from './useCanInterrupt';
+import { useDebouncedEffect } from './useDebouncedEffect';
+import { useIsProgressSettled } from './useIsProgressSettled';
+import { useUnpromptedSheet } from './useUnpromptedSheet';
 
 // Longer than BadgeAwarder's debounce, so that the two sheets never open together.
 const DEBOUNCE_MS = 600;
@@ -24,13 +24,12 @@ function useGoalCompletion() {
   const commit = useCommit();
   const getCurrentMoment = useCurrentMoment();
   const canInterrupt = useCanInterrupt();
-  const isUndoOpen = Boolean(useCurrentToast()?.onUndo);
-  const isAbsenceOpen = hasOpenAbsence(useRecords('activity'), useToday());
+  const isProgressSettled = useIsProgressSettled();
   // A failed write is retried when the progress next changes, not in a loop.
   const [failedProgress, setFailedProgress] = useState(null);
 
   // Completion is irreversible, so it is blocked while a form, undo or absence is open.
-  const canComplete = canInterrupt && !isUndoOpen && !isAbsenceOpen && progress !== failedProgress;
+  const canComplete = canInterrupt && isProgressSettled && progress !== failedProgress;
 
   useDebouncedEffect(canComplete ? findReachedGoal(allocation) : null, DEBOUNCE_MS, async () => {
     if (!(await commit(completeReachedGoal, getCurrentMoment()))) setFailedProgress(progress);
@@ -44,20 +43,15 @@ function getNoticeId(goal) {
 function useGoalCelebration() {
   const goals = useRecords('goals');
   const seenNotices = useRecords('seenNotices');
-  const canInterrupt = useCanInterrupt();
   const commit = useCommit();
   const { openSheet } = useSheets();
-  const [unsavedNotices, setUnsavedNotices] = useState([]);
-
-  const shownNotices = [...seenNotices, ...unsavedNotices];
   const dueGoal = goals.find(
-    goal => isGoalCompleted(goal) && !shownNotices.includes(getNoticeId(goal))
+    goal => isGoalCompleted(goal) && !seenNotices.includes(getNoticeId(goal))
   );
 
-  useDebouncedEffect(canInterrupt ? dueGoal : null, DEBOUNCE_MS, async goal => {
-    const noticeId = getNoticeId(goal);
-    openSheet(GoalReachedSheet, { goal });
-    if (!(await commit(markNoticeSeen, noticeId))) setUnsavedNotices(ids => [...ids, noticeId]);
+  useUnpromptedSheet(dueGoal, DEBOUNCE_MS, () => {
+    openSheet(GoalReachedSheet, { goal: dueGoal });
+    commit(markNoticeSeen, getNoticeId(dueGoal));
   });
 }
 

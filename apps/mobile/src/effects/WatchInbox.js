@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { findLog } from '../actions/logs';
 import { clearTriggerRequest, receiveWatchActions } from '../actions/watch';
@@ -6,9 +6,9 @@ import { StoredSlipSheet } from '../components/logging/StoredSlipSheet';
 import { useServices } from '../context/ServicesContext';
 import { useSheets } from '../context/SheetContext';
 import { useRecords, useStore } from '../context/StoreContext';
-import { useCanInterrupt } from '../hooks/useCanInterrupt';
 import { useCommit } from '../hooks/useCommit';
 import { parseActionBatch } from '../watch/protocol';
+import { useUnpromptedSheet } from './useUnpromptedSheet';
 
 function useIncomingActions() {
   const { clock, watch } = useServices();
@@ -26,21 +26,13 @@ function useTriggerPrompt() {
   const store = useStore();
   const commit = useCommit();
   const { openSheet } = useSheets();
-  const canInterrupt = useCanInterrupt();
   const logId = useRecords('watchReceipts').find(receipt => receipt.needsTrigger)?.id;
-  // If clearing a request fails, the next launch asks again instead of reopening the sheet at once.
-  const promptedLogId = useRef(null);
 
-  const promptForTrigger = useEffectEvent(async () => {
-    promptedLogId.current = logId;
+  useUnpromptedSheet(logId, 0, async () => {
     const log = findLog(store.getState().records, logId);
     if (log && log.trigger === null) await openSheet(StoredSlipSheet, { log });
     commit(clearTriggerRequest, logId);
   });
-
-  useEffect(() => {
-    if (canInterrupt && logId && logId !== promptedLogId.current) promptForTrigger();
-  }, [canInterrupt, logId]);
 }
 
 /** Stores the watch's actions and asks for the triggers of its slips. SnapshotPublisher confirms them. */
