@@ -27,12 +27,8 @@ export async function cacheDrinks(store, drinks) {
 
   const newIds = new Set(newDrinks.map(({ id }) => id));
   const olderDrinks = listCachedDrinks(store.getState()).filter(({ id }) => !newIds.has(id));
-  try {
-    await store.setDeviceValue(
-      DEVICE_VALUE_NAME,
-      [...newDrinks, ...olderDrinks].slice(0, MAX_CACHED_DRINK_COUNT)
-    );
-  } catch {
-    // The drinks stay cached in memory, and the server can supply them again.
-  }
+  await store.setDeviceValue(
+    DEVICE_VALUE_NAME,
+    [...newDrinks, ...olderDrinks].slice(0, MAX_CACHED_DRINK_COUNT)
+  );
 }

@@ -13,8 +13,7 @@ import { applySchedule, planReminders } from '../utils/reminderSchedule';
 function storeSchedule(store, schedule) {
   const storedSchedule = store.getState().deviceValues.reminderSchedule ?? null;
   if (JSON.stringify(schedule) === JSON.stringify(storedSchedule)) return;
-  // The stored schedule only prevents repeats, so a failed write must not stop the reminders.
-  store.setDeviceValue('reminderSchedule', schedule).catch(() => {});
+  store.setDeviceValue('reminderSchedule', schedule);
 }
 
 /** Synchronizes the scheduled notifications with the records, and opens a tapped one's link. */

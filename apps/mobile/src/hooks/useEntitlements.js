@@ -15,8 +15,7 @@ export function selectEntitlements({ deviceValues, records }) {
 /** Caches the state that billing reported, for launches without a connection. */
 export function cacheSubscriptionState(store, state) {
   if (state === selectEntitlements(store.getState()).subscriptionState) return;
-  // After a failed write the value still applies in memory, and the next launch reads it again.
-  store.setDeviceValue('subscription', { state }).catch(() => {});
+  store.setDeviceValue('subscription', { state });
 }
 
 /** Returns the result of `getEntitlements` for the last known subscription state. */

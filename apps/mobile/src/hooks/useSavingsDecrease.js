@@ -10,8 +10,7 @@ export function useSavingsDecrease() {
   const store = useStore();
 
   function setDecrease(decrease) {
-    // The value only feeds an explanatory note, so a failed write is not reported.
-    store.setDeviceValue(DEVICE_VALUE_NAME, decrease).catch(() => {});
+    store.setDeviceValue(DEVICE_VALUE_NAME, decrease);
   }
 
   return [useDeviceValue(DEVICE_VALUE_NAME), setDecrease];

@@ -13,11 +13,13 @@ export async function deleteAllData(store, { files, notifier, photos }) {
   const deviceValueNames = Object.keys(store.getState().deviceValues).filter(
     name => !RETAINED_DEVICE_VALUES.includes(name)
   );
-  const results = await Promise.allSettled([
-    ...deviceValueNames.map(name => store.setDeviceValue(name, null)),
+  const areValuesRemoved = await Promise.all(
+    deviceValueNames.map(name => store.setDeviceValue(name, null))
+  );
+  const cleanups = await Promise.allSettled([
     photos.removeUnused([]),
     files.removeExports(),
     notifier.cancelAll(),
   ]);
-  return results.every(result => result.status === 'fulfilled');
+  return areValuesRemoved.every(Boolean) && cleanups.every(({ status }) => status === 'fulfilled');
 }

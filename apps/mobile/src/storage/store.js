@@ -116,17 +116,24 @@ export function createStore(storage) {
     });
   }
 
-  /** Stores a JSON `value` outside the records; null removes it. */
-  function setDeviceValue(name, value) {
+  /**
+   * Stores a JSON `value` outside the records; null removes it. Never rejects: a device value is a
+   * cache, so after a failed write it still applies in memory, and the promise resolves with false.
+   */
+  async function setDeviceValue(name, value) {
     const deviceValues = { ...state.deviceValues, [name]: value };
     if (value === null) delete deviceValues[name];
-    // Not rolled back: a device value caches an outside fact, which holds even if the write fails.
     publishState({ deviceValues });
 
     const key = getDeviceKey(name);
-    return enqueueTask(() =>
-      value === null ? storage.removeItem(key) : storage.setItem(...serializeEntry(key, value))
-    );
+    try {
+      await enqueueTask(() =>
+        value === null ? storage.removeItem(key) : storage.setItem(...serializeEntry(key, value))
+      );
+      return true;
+    } catch {
+      return false;
+    }
   }
 
   function subscribe(listener) {

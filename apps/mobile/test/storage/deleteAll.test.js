@@ -53,6 +53,12 @@ test('one failed cleanup is reported and does not stop the others', async () => 
   expect(services.notifier.cancelAll).toHaveBeenCalled();
 });
 
+test('a device value that cannot be removed is reported', async () => {
+  jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('I/O error'));
+
+  expect(await deleteAllData(store, services)).toBe(false);
+});
+
 test('photos are kept when the records cannot be deleted', async () => {
   storage.injectFault('cutOff');
 
