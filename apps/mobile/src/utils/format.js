@@ -92,6 +92,7 @@ function createDateFormatters({ regionCode, uses24HourClock }, today) {
     formatDayRange,
     formatRelativeDay,
     formatTime,
+    formatHour: hour => formatTime(`${String(hour).padStart(2, '0')}:00`),
     formatLongDay: day => formatDate(day, 'MMMM'),
     formatMonth: day => format(parseISO(day), 'MMMM yyyy'),
   };

@@ -1,4 +1,3 @@
-import { formatHourAsTime } from '../../utils/hours';
 import { GENERAL_TIPS } from './generalTips';
 import { TRIGGER_TIPS } from './triggerTips';
 
@@ -19,12 +18,12 @@ function listCaffeineRiseTips({ rise }, { formatMg }) {
   ];
 }
 
-function listTriggerTips({ trigger, dayPart, peakHour }, { formatTime }) {
+function listTriggerTips({ trigger, dayPart, peakHour }, { formatHour }) {
   const { subject } = TRIGGER_TIPS[trigger];
   const title =
     peakHour === null
       ? `${subject} ${DAY_PART_PHRASES[dayPart]}?`
-      : `${subject} finds you around ${formatTime(formatHourAsTime(peakHour))}.`;
+      : `${subject} finds you around ${formatHour(peakHour)}.`;
   return TRIGGER_TIPS[trigger][dayPart].map(text => ({ title, text }));
 }
 

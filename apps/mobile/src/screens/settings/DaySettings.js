@@ -4,14 +4,13 @@ import { useSheets } from '../../context/SheetContext';
 import { useSettings } from '../../context/StoreContext';
 import { useCommit } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
-import { formatHourAsTime } from '../../utils/hours';
 import { DayStartSheet } from './DayStartSheet';
 
 export function DaySettings() {
   const settings = useSettings();
   const commit = useCommit();
   const { openSheet } = useSheets();
-  const { formatTime } = useFormat();
+  const { formatHour } = useFormat();
 
   async function chooseDayStart() {
     const dayStartHour = await openSheet(DayStartSheet, { selectedHour: settings.dayStartHour });
@@ -25,7 +24,7 @@ export function DaySettings() {
         <ListRow
           icon="sunny-outline"
           title="Day starts at"
-          value={formatTime(formatHourAsTime(settings.dayStartHour))}
+          value={formatHour(settings.dayStartHour)}
           onPress={chooseDayStart}
         />
         <TimeField

@@ -3,14 +3,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Note, Row, Sheet } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useFormat } from '../../hooks/useFormat';
-import { formatHourAsTime } from '../../utils/hours';
 
 const HOURS = [...Array(24).keys()];
 
 /** Closes with the chosen hour, from 0 to 23. */
 export function DayStartSheet({ selectedHour, onClose }) {
   const { uses24HourClock } = useServices().locale;
-  const { formatTime } = useFormat();
+  const { formatHour } = useFormat();
   const { fontScale } = useWindowDimensions();
   // Four columns, three with AM and PM, and fewer as the text grows.
   const flexBasis = `${(uses24HourClock ? 22 : 30) * Math.max(1, fontScale)}%`;
@@ -25,7 +24,7 @@ export function DayStartSheet({ selectedHour, onClose }) {
         {HOURS.map(hour => (
           <Chip
             key={hour}
-            label={formatTime(formatHourAsTime(hour))}
+            label={formatHour(hour)}
             isSelected={hour === selectedHour}
             onPress={() => onClose(hour)}
             style={[styles.chip, { flexBasis }]}

@@ -5,7 +5,6 @@ import { AppText, Column, Row } from '../../components/common';
 import { useSettings } from '../../context/StoreContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
-import { formatHourAsTime } from '../../utils/hours';
 import { WEEKDAY_NAMES } from './describePattern';
 
 const HOUR_LABEL_INTERVAL = 6;
@@ -29,9 +28,9 @@ function AxisLabel(textProps) {
 
 function WeekdayRow({ name, hourCounts, hours, scaleCount }) {
   const styles = useStyles();
-  const { formatCount, formatTime } = useFormat();
+  const { formatCount, formatHour } = useFormat();
   const totalCount = hourCounts.reduce((total, count) => total + count, 0);
-  const busiestTime = formatTime(formatHourAsTime(hourCounts.indexOf(Math.max(...hourCounts))));
+  const busiestTime = formatHour(hourCounts.indexOf(Math.max(...hourCounts)));
   const summary =
     totalCount === 0 ? 'none' : `${formatCount(totalCount, 'craving')}, busiest at ${busiestTime}`;
 
@@ -52,7 +51,7 @@ function WeekdayRow({ name, hourCounts, hours, scaleCount }) {
 export function HeatMap({ events }) {
   const styles = useStyles();
   const { dayStartHour } = useSettings();
-  const { formatCount, formatNumber, formatTime } = useFormat();
+  const { formatCount, formatNumber, formatHour } = useFormat();
 
   const counts = countByWeekdayAndHour(events);
   const scaleCount = Math.max(MIN_SCALE_COUNT, ...counts.flat());
@@ -78,7 +77,7 @@ export function HeatMap({ events }) {
           <View style={styles.weekday} />
           {labelledHours.map(hour => (
             <Column key={hour} fill>
-              <AxisLabel>{formatTime(formatHourAsTime(hour))}</AxisLabel>
+              <AxisLabel>{formatHour(hour)}</AxisLabel>
             </Column>
           ))}
         </Row>

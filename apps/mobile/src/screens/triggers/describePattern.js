@@ -1,6 +1,5 @@
 import { findTriggerPattern, rankTriggers } from '@dwindle/taper';
 
-import { formatHourAsTime } from '../../utils/hours';
 import { TRIGGER_DETAILS } from '../../utils/triggers';
 
 const MIN_RELIABLE_EVENT_COUNT = 12;
@@ -16,8 +15,8 @@ export const WEEKDAY_NAMES = [
   'Sunday',
 ];
 
-function describeHours({ fromHour, toHour }, { formatTime }) {
-  const [from, to] = [fromHour, toHour].map(hour => formatTime(formatHourAsTime(hour)));
+function describeHours({ fromHour, toHour }, { formatHour }) {
+  const [from, to] = [fromHour, toHour].map(hour => formatHour(hour));
   return `${from} to ${to}`;
 }
 
