@@ -1,11 +1,6 @@
-import { addDays, countDaysBetween } from './days.js';
+import { addDays, countDaysInRange } from './days.js';
 
 const MIN_ABSENCE_DAYS = 3;
-
-/** Counts the days of an absence or estimate; `from` and `to` are both included. */
-export function countDaysInRange({ from, to }) {
-  return countDaysBetween(from, to) + 1;
-}
 
 /**
  * Returns `activity` after the app is opened on `today`, with an absence for three or more unopened

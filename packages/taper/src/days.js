@@ -40,6 +40,11 @@ export function countDaysBetween(from, to) {
   return parseEpochDay(to) - parseEpochDay(from);
 }
 
+/** Counts the days of a range; `from` and `to` are both included. */
+export function countDaysInRange({ from, to }) {
+  return countDaysBetween(from, to) + 1;
+}
+
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(day) {
   const remainder = (parseEpochDay(day) + EPOCH_WEEKDAY_INDEX) % DAYS_PER_WEEK;

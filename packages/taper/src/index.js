@@ -1,4 +1,4 @@
-export { applyOpenedDay, countDaysInRange, hasOpenAbsence } from './absences.js';
+export { applyOpenedDay, hasOpenAbsence } from './absences.js';
 export {
   applyAdjustment,
   applySetUp,
@@ -15,12 +15,13 @@ export {
   addDays,
   clampDayToPlan,
   countDaysBetween,
+  countDaysInRange,
   DAYS_PER_WEEK,
   DAYS_PER_YEAR,
   getWeekdayIndex,
 } from './days.js';
 export { countDaysFree, getDaySummary } from './daySummary.js';
-export { getLimitLevel } from './limits.js';
+export { ADULT_LIMIT_MG, getLimitLevel } from './limits.js';
 export {
   compareByTime,
   createBackdatedMoment,
@@ -32,11 +33,12 @@ export { findDueNotice } from './notices.js';
 export { previewPlan, previewPlanChange } from './preview.js';
 export { applyPrice, getPriceOn, roundMoney } from './prices.js';
 export { deriveProgress } from './progress.js';
-export { getDailyShare, getTargetQuota, QUOTA_STEP, weeklyQuotas } from './quotas.js';
+export { clampTarget, getDailyShare, getTargetQuota, QUOTA_STEP, weeklyQuotas } from './quotas.js';
 export { PORTIONS } from './usage.js';
 export {
   getFinishWeek,
   getWeekOf,
+  getWeekRange,
   hasEstimateInWeek,
   isOverQuota,
   listPlannedWeeks,

@@ -51,6 +51,7 @@ export function deriveProgress({ plan, drinkLogs = [], skips = [], estimates = [
     ...weeklyProgress,
     today,
     dayIndex: todayIndex,
+    dayOfWeek: (todayIndex % DAYS_PER_WEEK) + 1,
     daily,
     weeksOnBudget: finishedWeeks.filter(week => !isOverQuota(week)).length,
     slipLogIds,

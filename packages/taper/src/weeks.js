@@ -60,6 +60,11 @@ export function deriveWeeks(plan, usage, weekIndex) {
   return { plan, weeks, currentWeek, nextWeek, quotas, remainingQuotas, schedule, isAtTarget };
 }
 
+/** Returns the first and the last day of `week`, as `{ from, to }`. */
+export function getWeekRange({ startDate }) {
+  return { from: startDate, to: addDays(startDate, DAYS_PER_WEEK - 1) };
+}
+
 export function isOverQuota(week) {
   return week.used > week.quota;
 }

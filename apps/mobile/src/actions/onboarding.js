@@ -1,22 +1,20 @@
-import { DAYS_PER_WEEK } from '@dwindle/taper';
+import { ADULT_LIMIT_MG, DAYS_PER_WEEK, getTargetQuota } from '@dwindle/taper';
 
 import { createStoredDrink } from './storedDrink';
 
-const DEFAULT_DAILY_LIMIT_MG = 400;
-
 /** Returns the plan for the answers given in Onboarding. */
 export function createPlan({ id, startDate, answers }) {
-  const { cansPerDay, drink, pricePerCan, currency, goalType, targetPerWeek, paceFactor } = answers;
+  const { cansPerDay, drink, pricePerCan, currency, goalType, paceFactor } = answers;
   return {
     id,
     baselinePerWeek: cansPerDay * DAYS_PER_WEEK,
     goalType,
-    targetPerWeek: goalType === 'stop' ? 0 : targetPerWeek,
+    targetPerWeek: getTargetQuota(answers),
     paceFactor,
     startDate,
     currency,
     pricePerCan,
-    dailyLimitMg: DEFAULT_DAILY_LIMIT_MG,
+    dailyLimitMg: ADULT_LIMIT_MG,
     usualDrinkId: drink.id,
     prices: [],
     schedules: [],

@@ -1,11 +1,9 @@
+import { isGoalCompleted } from '@dwindle/taper';
+
 import { DEFAULT_THEME_ID, THEMES } from '../styles';
 
 export function isPlusState(subscriptionState) {
   return subscriptionState === 'trial' || subscriptionState === 'active';
-}
-
-function isUnfinished(goal) {
-  return goal.completedAt === null;
 }
 
 /**
@@ -14,7 +12,7 @@ function isUnfinished(goal) {
  */
 export function getEntitlements({ subscriptionState, theme, goals }) {
   const isPlus = isPlusState(subscriptionState);
-  const unfinishedGoals = goals.filter(isUnfinished);
+  const unfinishedGoals = goals.filter(goal => !isGoalCompleted(goal));
   const hasActiveGoal = unfinishedGoals.some(goal => goal.active);
 
   function canUseTheme(themeId) {
@@ -31,7 +29,7 @@ export function getEntitlements({ subscriptionState, theme, goals }) {
     canUsePlusWidgets: isPlus,
     canAddGoal: isPlus || unfinishedGoals.length === 0,
     canAddGoalPhoto: isPlus,
-    canEditGoal: goal => isPlus || goal.active || !isUnfinished(goal),
-    canActivateGoal: goal => isUnfinished(goal) && !goal.active && (isPlus || !hasActiveGoal),
+    canEditGoal: goal => isPlus || goal.active || isGoalCompleted(goal),
+    canActivateGoal: goal => !isGoalCompleted(goal) && !goal.active && (isPlus || !hasActiveGoal),
   };
 }

@@ -1,7 +1,7 @@
-import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../days.js';
+import { addDays, countDaysInRange } from '../days.js';
 import { getDaySummary } from '../daySummary.js';
 import { getLimitLevel } from '../limits.js';
-import { getWeekOf } from '../weeks.js';
+import { getWeekOf, getWeekRange } from '../weeks.js';
 
 export const MIN_TREND_DAY_COUNT = 3;
 
@@ -20,8 +20,7 @@ function getMonthRange(day) {
 function getPeriodRange(progress, unit, day) {
   if (unit === 'day') return { from: day, to: day };
   if (unit === 'month') return getMonthRange(day);
-  const { startDate } = getWeekOf(progress, day);
-  return { from: startDate, to: addDays(startDate, DAYS_PER_WEEK - 1) };
+  return getWeekRange(getWeekOf(progress, day));
 }
 
 function getCaffeineDay(progress, day) {
@@ -48,7 +47,7 @@ function sumField(days, fieldName) {
 export function getCaffeinePeriod(progress, unit, day) {
   const { plan, today } = progress;
   const { from, to } = getPeriodRange(progress, unit, day);
-  const days = Array.from({ length: countDaysBetween(from, to) + 1 }, (_, offset) =>
+  const days = Array.from({ length: countDaysInRange({ from, to }) }, (_, offset) =>
     getCaffeineDay(progress, addDays(from, offset))
   );
   const finishedDays = days.filter(entry => entry.day >= plan.startDate && entry.day < today);

@@ -1,13 +1,11 @@
+import { QUOTA_STEP } from '@dwindle/taper';
+
 import { Card, Column, OptionCard } from '../common';
 import { QuantityField } from './QuantityField';
 
-const TARGET_STEP = 0.5;
-const TARGET_PRESETS = [1, 3, 5, 7, 14];
+export const DEFAULT_REDUCE_TARGET = 3;
 
-/** Returns `targetPerWeek`, lowered if necessary to stay below `basePerWeek`. */
-export function clampTarget(targetPerWeek, basePerWeek) {
-  return Math.min(targetPerWeek, basePerWeek - TARGET_STEP);
-}
+const TARGET_PRESETS = [1, 3, 5, 7, 14];
 
 /** Chooses the goal. `onChange` receives `{ goalType }` or `{ targetPerWeek }`. */
 export function GoalField({ goalType, targetPerWeek, basePerWeek, onChange }) {
@@ -32,9 +30,9 @@ export function GoalField({ goalType, targetPerWeek, basePerWeek, onChange }) {
       {goalType === 'reduce' && (
         <Card>
           <QuantityField
-            min={TARGET_STEP}
-            max={basePerWeek - TARGET_STEP}
-            step={TARGET_STEP}
+            min={QUOTA_STEP}
+            max={basePerWeek - QUOTA_STEP}
+            step={QUOTA_STEP}
             presets={TARGET_PRESETS}
             unit={targetPerWeek === 1 ? 'can a week' : 'cans a week'}
             value={targetPerWeek}

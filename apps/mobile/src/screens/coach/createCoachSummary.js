@@ -1,6 +1,5 @@
 import {
   countResistedCravings,
-  DAYS_PER_WEEK,
   getDaySummary,
   listTopTriggers,
   listTriggerEvents,
@@ -22,7 +21,7 @@ export function createCoachSummary(records, progress) {
     },
     stats: {
       usedThisWeek: currentWeek.used,
-      dayOfWeek: (progress.dayIndex % DAYS_PER_WEEK) + 1,
+      dayOfWeek: progress.dayOfWeek,
       caffeineTodayMg: Math.round(getDaySummary(progress, progress.today).caffeineMg),
       currentStreak: progress.currentStreak,
       longestStreak: progress.longestStreak,

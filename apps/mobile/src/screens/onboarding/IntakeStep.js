@@ -1,9 +1,8 @@
-import { DAYS_PER_WEEK } from '@dwindle/taper';
+import { clampTarget, DAYS_PER_WEEK } from '@dwindle/taper';
 import { StyleSheet, View } from 'react-native';
 
 import { CanIcon } from '../../components/CanIcon';
 import { AppText, Button, Card, Note, Row } from '../../components/common';
-import { clampTarget } from '../../components/planFields/GoalField';
 import { IntakeField } from '../../components/planFields/IntakeField';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,10 +1,9 @@
-import { applySetUp, DAYS_PER_WEEK } from '@dwindle/taper';
+import { applySetUp, clampTarget, DAYS_PER_WEEK, getTargetQuota } from '@dwindle/taper';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { correctSetUp } from '../../actions/plan';
 import { AmountField } from '../../components/AmountField';
 import { Card, SectionHeader } from '../../components/common';
-import { clampTarget } from '../../components/planFields/GoalField';
 import { IntakeField } from '../../components/planFields/IntakeField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePriceField } from '../../hooks/usePriceField';
@@ -17,7 +16,7 @@ function createSetUp({ cansPerDay, goalType, targetPerWeek, paceFactor }, priceP
   return {
     baselinePerWeek,
     goalType,
-    targetPerWeek: goalType === 'stop' ? 0 : clampTarget(targetPerWeek, baselinePerWeek),
+    targetPerWeek: clampTarget(getTargetQuota({ goalType, targetPerWeek }), baselinePerWeek),
     paceFactor,
     pricePerCan,
   };

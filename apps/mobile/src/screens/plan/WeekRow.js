@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK, getWeekOf, hasEstimateInWeek, isOverQuota } from '@dwindle/taper';
+import { getWeekOf, getWeekRange, hasEstimateInWeek, isOverQuota } from '@dwindle/taper';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Row, StatusPill } from '../../components/common';
@@ -35,10 +35,8 @@ function describeUsage(progress, week, { formatCans, formatNumber }) {
 export function WeekRow({ week }) {
   const progress = useProgress();
   const formatters = useFormat();
-  const dates = formatters.formatDayRange(
-    week.startDate,
-    addDays(week.startDate, DAYS_PER_WEEK - 1)
-  );
+  const { from, to } = getWeekRange(week);
+  const dates = formatters.formatDayRange(from, to);
   const usage = describeUsage(progress, week, formatters);
   const tag = getWeekTag(progress, week);
   const status = getWeekStatus(progress, week, formatters);

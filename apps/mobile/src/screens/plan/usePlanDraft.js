@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { restorePlan } from '../../actions/plan';
+import { DEFAULT_REDUCE_TARGET } from '../../components/planFields/GoalField';
 import { useStoredDrink } from '../../hooks/useDrinks';
 import { useProgress } from '../../hooks/useProgress';
 import { useUsageCommit } from '../../hooks/useUsageCommit';
-
-const DEFAULT_REDUCE_TARGET = 3;
 
 /**
  * Holds the unsaved goal, pace and usual drink, together with the caller's `initialFields`.

@@ -1,11 +1,10 @@
 import { LIMITS } from '@dwindle/schemas';
+import { ADULT_LIMIT_MG } from '@dwindle/taper';
 
 import { setDailyLimit } from '../../actions/settings';
 import { useAmountRules } from '../../hooks/useAmountRules';
 import { useCommit } from '../../hooks/useCommit';
 import { AmountSheet } from './AmountSheet';
-
-const ADULT_LIMIT_MG = 400;
 
 const PRESETS = [
   { amount: ADULT_LIMIT_MG, title: 'Healthy adult', subtitle: 'Up to 400 mg a day' },

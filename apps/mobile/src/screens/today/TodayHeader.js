@@ -1,4 +1,3 @@
-import { DAYS_PER_WEEK } from '@dwindle/taper';
 import { useNavigation } from '@react-navigation/native';
 
 import { Chip, IconButton, ScreenHeader } from '../../components/common';
@@ -7,10 +6,9 @@ import { useProgress } from '../../hooks/useProgress';
 
 export function TodayHeader() {
   const navigation = useNavigation();
-  const { currentWeek, currentStreak, dayIndex } = useProgress();
+  const { currentWeek, currentStreak, dayOfWeek } = useProgress();
   const { formatCount } = useFormat();
   const streak = formatCount(currentStreak, 'day');
-  const dayOfWeek = (dayIndex % DAYS_PER_WEEK) + 1;
 
   return (
     <ScreenHeader title="Today" overline={`Week ${currentWeek.index} · day ${dayOfWeek} of 7`}>
