@@ -40,3 +40,9 @@ export function getNextBadge(progress, storedBadges = []) {
   if (days === undefined) return null;
   return { days, daysToGo: days - progress.badgeDays, day: findEarningDay(progress, days) };
 }
+
+/** Returns the badge with the most days, or null if `badges` is empty. */
+export function findHighestBadge(badges) {
+  const maxDays = Math.max(...badges.map(badge => badge.days));
+  return badges.find(badge => badge.days === maxDays) ?? null;
+}

@@ -8,7 +8,7 @@ export {
   isSetUpCorrectable,
 } from './adjustments.js';
 export { parseAmount } from './amounts.js';
-export { BADGE_DAYS, getNextBadge, listEarnedBadges } from './badges.js';
+export { BADGE_DAYS, findHighestBadge, getNextBadge, listEarnedBadges } from './badges.js';
 export { estimateBedtimeCaffeine } from './bedtime.js';
 export { findCaffeineRise } from './caffeineRise.js';
 export {

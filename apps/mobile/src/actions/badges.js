@@ -1,4 +1,4 @@
-import { listEarnedBadges } from '@dwindle/taper';
+import { findHighestBadge, listEarnedBadges } from '@dwindle/taper';
 
 import { markNoticeSeen } from './notices';
 
@@ -14,12 +14,6 @@ export function awardBadges({ plan, badges }, { progress, earnedAt }) {
     .filter(({ days }) => !badges.some(badge => badge.days === days))
     .map(({ days, earnedDay }) => ({ days, earnedAt, earnedDay }));
   return newBadges.length === 0 ? null : { set: { badges: [...badges, ...newBadges] } };
-}
-
-/** Returns the badge with the most days, or null if `badges` is empty. */
-export function findHighestBadge(badges) {
-  const maxDays = Math.max(...badges.map(badge => badge.days));
-  return badges.find(badge => badge.days === maxDays) ?? null;
 }
 
 /** Of several badges earned at once, only the highest is celebrated. */

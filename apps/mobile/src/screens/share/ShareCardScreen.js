@@ -1,7 +1,7 @@
+import { findHighestBadge } from '@dwindle/taper';
 import { useState } from 'react';
 import { PixelRatio, useWindowDimensions, View } from 'react-native';
 
-import { findHighestBadge } from '../../actions/badges';
 import { Button, Screen, ScreenHeader } from '../../components/common';
 import { useRecords } from '../../context/StoreContext';
 import { createStylesHook, ThemeProvider } from '../../context/ThemeContext';
