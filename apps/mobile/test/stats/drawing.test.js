@@ -2,10 +2,10 @@
 import { BADGE_DAYS } from '@dwindle/taper';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { Medal } from '../../src/components/medal/Medal';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { StoreProvider } from '../../src/context/StoreContext';
 import { ThemeProvider } from '../../src/context/ThemeContext';
-import { Medal } from '../../src/screens/badges/Medal';
 import { CaffeineChart } from '../../src/screens/stats/caffeine/CaffeineChart';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { actAndSettle } from '../support/renderEffect';

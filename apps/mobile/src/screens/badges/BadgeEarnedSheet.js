@@ -1,7 +1,7 @@
 import { Celebration } from '../../components/Celebration';
 import { Button, Sheet } from '../../components/common';
+import { Medal } from '../../components/medal/Medal';
 import { BADGE_NAMES } from './badgeNames';
-import { Medal } from './Medal';
 
 /** Closes with true when the person chooses to share the badge. */
 export function BadgeEarnedSheet({ days, onClose }) {

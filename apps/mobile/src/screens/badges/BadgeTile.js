@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Icon, Row, Touchable } from '../../components/common';
+import { Medal } from '../../components/medal/Medal';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
 import { spacing } from '../../styles';
 import { BADGE_NAMES } from './badgeNames';
-import { Medal } from './Medal';
 
 function describeStatus(earnedDay, daysToGo, { formatCount, formatDay }) {
   if (earnedDay !== null) return `Earned ${formatDay(earnedDay)}`;

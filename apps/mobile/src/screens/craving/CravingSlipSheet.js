@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { saveSlippedCraving, undoSlippedCraving } from '../../actions/cravings';
 import { createDrinkLog } from '../../actions/logs';
-import { CanIcon } from '../../components/CanIcon';
-import { Button, Chip, Divider } from '../../components/common';
+import { Button, Divider } from '../../components/common';
+import { DrinkChip } from '../../components/DrinkChip';
 import { SlipSheet } from '../../components/logging/SlipSheet';
 import { useRecords } from '../../context/StoreContext';
 import { useCurrentMoment } from '../../hooks/useCurrentMoment';
@@ -27,13 +27,12 @@ function DrinkChips({ drinks, selectedDrink, onSelect }) {
       contentContainerStyle={styles.chips}
     >
       {drinks.map(drink => (
-        <Chip
+        <DrinkChip
           key={drink.id}
           label={getChipLabel(drink, drinks)}
-          leading={<CanIcon drink={drink} height={24} />}
+          drink={drink}
           isSelected={drink.id === selectedDrink.id}
           onPress={() => onSelect(drink)}
-          style={styles.chip}
         />
       ))}
     </ScrollView>
@@ -92,5 +91,4 @@ export function CravingSlipSheet({ craving, onClose }) {
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  chip: { maxWidth: 240 },
 });

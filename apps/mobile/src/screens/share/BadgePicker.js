@@ -1,12 +1,12 @@
 import { BADGE_DAYS, getNextBadge } from '@dwindle/taper';
 
 import { AppText, Card, Row, Touchable } from '../../components/common';
+import { Medal } from '../../components/medal/Medal';
 import { useRecords } from '../../context/StoreContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
 import { corners, sizes, spacing } from '../../styles';
-import { Medal } from '../badges/Medal';
 
 /** Selects one of the earned badges by its days. */
 export function BadgePicker({ value, onChange }) {

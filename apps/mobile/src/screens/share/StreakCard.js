@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { Text, View } from 'react-native';
 
+import { Medal } from '../../components/medal/Medal';
 import { useTheme } from '../../context/ThemeContext';
 import { fonts } from '../../styles';
-import { Medal } from '../badges/Medal';
 import { CardSteps } from './CardSteps';
 
 // Every length below is for a card of DESIGN_WIDTH, and is multiplied by `scale`.

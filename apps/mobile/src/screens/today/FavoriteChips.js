@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CanIcon } from '../../components/CanIcon';
-import { Chip, Note } from '../../components/common';
+import { Note } from '../../components/common';
+import { DrinkChip } from '../../components/DrinkChip';
 import { useDrinkLogging } from '../../components/logging/useDrinkLogging';
 import { useFavoriteDrinks } from '../../hooks/useDrinks';
 import { spacing } from '../../styles';
@@ -25,13 +25,12 @@ export function FavoriteChips() {
       {favorites.map(drink => {
         const label = getChipLabel(drink, favorites);
         return (
-          <Chip
+          <DrinkChip
             key={drink.id}
             label={label}
             aria-label={`Log one ${label}`}
-            leading={<CanIcon drink={drink} height={24} />}
+            drink={drink}
             onPress={() => logOneCan(drink)}
-            style={styles.chip}
           />
         );
       })}
@@ -43,5 +42,4 @@ const styles = StyleSheet.create({
   // Extends over the gutters and gaps, so that chips and their shadows are not clipped there.
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  chip: { maxWidth: 240 },
 });

@@ -2,12 +2,12 @@ import { countDaysInRange } from '@dwindle/taper';
 
 import { answerAbsence, reopenAbsence } from '../../../actions/absences';
 import { AppText, Chip, Row } from '../../../components/common';
+import { EstimateSheet } from '../../../components/EstimateSheet';
 import { useSheets } from '../../../context/SheetContext';
 import { useCurrentMoment } from '../../../hooks/useCurrentMoment';
 import { useFormat } from '../../../hooks/useFormat';
 import { useUsageCommit } from '../../../hooks/useUsageCommit';
 import { createId } from '../../../utils/ids';
-import { EstimateSheet } from '../../plan/EstimateSheet';
 import { NoticeCard } from './NoticeCard';
 
 const PRESETS = [0, 0.5, 1, 2, 3, 4, 6];
