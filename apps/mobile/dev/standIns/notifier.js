@@ -1,6 +1,6 @@
 import { addDays, createBackdatedMoment, createMoment } from '@dwindle/taper';
 
-import { CHECK_IN_CONTENT, createMilestoneContent } from '../../src/utils/reminderContent';
+import { CHECK_IN_CONTENT, createMilestoneContent } from '../../src/reminders/content';
 import { createMovableClock } from './clock';
 
 /**

@@ -8,7 +8,8 @@ import { useAppStateChange } from '../hooks/useAppStateChange';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { useProgress } from '../hooks/useProgress';
 import { useOpenLink } from '../navigation/useOpenLink';
-import { applySchedule, planReminders } from '../utils/reminderSchedule';
+import { applySchedule } from '../reminders/applySchedule';
+import { planReminders } from '../reminders/planReminders';
 
 function storeSchedule(store, schedule) {
   const storedSchedule = store.getState().deviceValues.reminderSchedule ?? null;

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { CHECK_IN_CONTENT, createMilestoneContent } from '../utils/reminderContent';
+import { CHECK_IN_CONTENT, createMilestoneContent } from '../reminders/content';
 
 const { AndroidImportance, SchedulableTriggerInputTypes: TriggerType } = Notifications;
 

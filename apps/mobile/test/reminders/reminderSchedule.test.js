@@ -1,5 +1,6 @@
+import { applySchedule } from '../../src/reminders/applySchedule';
+import { planReminders } from '../../src/reminders/planReminders';
 import { createEmptyRecords } from '../../src/storage';
-import { applySchedule, planReminders } from '../../src/utils/reminderSchedule';
 
 const SETTINGS = { ...createEmptyRecords().settings, notifyCheckIn: true, notifyMilestones: true };
 const WEEK_BADGE = { days: 7, day: '2027-01-13' };

@@ -1,7 +1,5 @@
 import { createBackdatedMoment, createMoment } from '@dwindle/taper';
 
-import { describeMilestone } from './reminderContent';
-
 // Eight hours of sleep and a margin: 09:00 after a 23:00 bedtime, 18:00 after a night shift's 08:00.
 const HOURS_FROM_BEDTIME_TO_ALERT = 10;
 
@@ -61,23 +59,4 @@ export function planReminders({ planId, settings, nextBadge, previousSchedule, n
       ? planMilestone(nextBadge, settings, previous.milestone, now)
       : null,
   };
-}
-
-/** Replaces the notifications of `notifier` with those of `schedule`, which may be null. */
-export async function applySchedule(notifier, schedule, now) {
-  if (schedule === null) {
-    await notifier.cancelAll();
-    return;
-  }
-
-  const { checkIn, milestone } = schedule;
-  await notifier.cancelScheduled();
-  if (checkIn) {
-    const { day, time } = createMoment(now);
-    const skipsToday = checkIn.skippedDay === day && checkIn.time > time;
-    await notifier.scheduleDaily(checkIn.time, { skipsToday });
-  }
-  if (milestone && new Date(milestone.at) > now) {
-    await notifier.scheduleMilestone(new Date(milestone.at), describeMilestone(milestone.days));
-  }
 }
