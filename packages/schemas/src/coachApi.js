@@ -1,8 +1,6 @@
 import { GOAL_TYPES, PACE_FACTORS, TRIGGERS } from './enums.js';
 import { LIMITS } from './limits.js';
 
-export const COACH_TOP_TRIGGER_COUNT = 3;
-
 const quantitySchema = { type: 'number', minimum: 0, maximum: 1_000_000 };
 
 // The summary holds only numbers and enums, so it can carry neither an identifier nor free text.
@@ -41,7 +39,7 @@ const summarySchema = {
     },
     topTriggers: {
       type: 'array',
-      maxItems: COACH_TOP_TRIGGER_COUNT,
+      maxItems: LIMITS.topTriggerCount,
       items: { type: 'string', enum: TRIGGERS },
     },
   },

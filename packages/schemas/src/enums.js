@@ -12,5 +12,3 @@ export const TRIGGERS = [
 export const GOAL_TYPES = ['reduce', 'stop'];
 
 export const PACE_FACTORS = [0.1, 0.2, 0.3];
-
-export const SUBSCRIPTION_STATES = ['none', 'trial', 'active', 'expired'];

@@ -12,6 +12,7 @@ export const LIMITS = {
   noteLength: 280,
   searchQueryLength: 100,
   searchResultCount: 20,
+  topTriggerCount: 3,
   coachTextLength: 1000,
   coachReplyLength: 2000,
   coachHistoryCount: 10,

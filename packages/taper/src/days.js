@@ -22,7 +22,7 @@ export function parseEpochDay(day) {
 }
 
 /** The inverse of `parseEpochDay`. */
-export function formatEpochDay(epochDay) {
+function formatEpochDay(epochDay) {
   let day = daysByEpochDay.get(epochDay);
   if (day === undefined) {
     [day] = new Date(epochDay * MS_PER_DAY).toISOString().split('T');

@@ -1,6 +1,6 @@
 import { eventsSchema, profileSchema } from '@dwindle/schemas';
 
-export const PROFILE_FIELDS = Object.keys(profileSchema.properties);
+const PROFILE_FIELDS = Object.keys(profileSchema.properties);
 export const EVENT_COLLECTIONS = Object.keys(eventsSchema.properties);
 
 /** Returns `{ drinkLogs, skips, ... }` with `getEvents(collection)` as each value. */

@@ -1,8 +1,6 @@
-import { TRIGGERS } from '@dwindle/schemas';
+import { LIMITS, TRIGGERS } from '@dwindle/schemas';
 
 import { parseHour } from './dayParts.js';
-
-const TOP_TRIGGER_COUNT = 3;
 
 function isResisted(craving) {
   return craving.outcome === 'resisted';
@@ -52,5 +50,5 @@ export function rankTriggers(events) {
 
 /** Returns the first three entries of `rankTriggers`. */
 export function listTopTriggers(events) {
-  return rankTriggers(events).slice(0, TOP_TRIGGER_COUNT);
+  return rankTriggers(events).slice(0, LIMITS.topTriggerCount);
 }

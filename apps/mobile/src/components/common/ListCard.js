@@ -6,9 +6,9 @@ import { Card } from './Card';
 import { Divider } from './Divider';
 
 /** A card that draws a divider between its children. */
-export function ListCard({ children, style, ...viewProps }) {
+export function ListCard({ children, ...viewProps }) {
   return (
-    <Card style={[styles.card, style]} {...viewProps}>
+    <Card style={styles.card} {...viewProps}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <Divider />}

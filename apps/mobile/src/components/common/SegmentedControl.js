@@ -7,10 +7,10 @@ import { useSurfaceStyle } from './Surface';
 import { Touchable } from './Touchable';
 
 /** `options` is `[{ value, label }]`. `label` names the group for screen readers. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({ label, options, value, onChange }) {
   const surfaceStyle = useSurfaceStyle();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, surfaceStyle, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, surfaceStyle]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
