@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CanIcon } from '../../components/CanIcon';
 import { AppText, Card, Row } from '../../components/common';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useProgress } from '../../hooks/useProgress';
 
 const CAN_HEIGHT = 38;
@@ -17,7 +17,7 @@ export function AvoidedCansCard() {
   const { colors } = useTheme();
   const { cansAvoided } = useProgress();
   const { formatCans, formatNumber } = useFormat();
-  const [gridWidth, setGridWidth] = useState(0);
+  const [gridWidth, handleLayout] = useLayoutWidth();
 
   if (cansAvoided === 0) return null;
 
@@ -35,7 +35,7 @@ export function AvoidedCansCard() {
           </AppText>
         )}
       </Row>
-      <View style={styles.grid} onLayout={event => setGridWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.grid} onLayout={handleLayout}>
         {Array.from({ length: iconCount }, (_, index) => (
           <View key={index} style={index + 1 > cansAvoided && styles.partialCan}>
             <CanIcon color={colors.action[1]} height={CAN_HEIGHT} />
