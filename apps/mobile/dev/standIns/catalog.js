@@ -1,5 +1,7 @@
 import { createDrinkIndex, getCatalogDrinkId, seedDrinks } from '@dwindle/catalog';
 
+import { createRequestSimulator } from './requestSimulator';
+
 // The prefix 20 is for in-store use, so no real can has this barcode.
 const SAMPLE_BARCODE = '2000000000015';
 
@@ -15,33 +17,12 @@ export const SERVER_ONLY_DRINK = {
   caffeineBasis: 'product',
 };
 
-const BEHAVIOR_BY_MODE = {
-  working: { delayMs: 150, isFailure: false },
-  slow: { delayMs: 3000, isFailure: false },
-  timingOut: { delayMs: 8000, isFailure: true },
-  failing: { delayMs: 150, isFailure: true },
-};
+const DELAY_MS_BY_MODE = { working: 150, slow: 3000, timingOut: 8000, failing: 150 };
 
-function waitUnlessAborted(delayMs, signal) {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(resolve, delayMs);
-    signal?.addEventListener('abort', () => {
-      clearTimeout(timeoutId);
-      reject(new Error('The catalog request was aborted.'));
-    });
-  });
-}
-
-/** Answers from the bundled catalog. The dev value `catalogMode` is a key of BEHAVIOR_BY_MODE. */
+/** Answers from the bundled catalog. The dev value `catalogMode` is one of REQUEST_MODES. */
 export function createCatalogStandIn(devState) {
   const index = createDrinkIndex([...seedDrinks, SERVER_ONLY_DRINK]);
-
-  async function simulateRequest(signal) {
-    const mode = devState.getValue('isOffline') ? 'failing' : devState.getValue('catalogMode');
-    const { delayMs, isFailure } = BEHAVIOR_BY_MODE[mode ?? 'working'];
-    await waitUnlessAborted(delayMs, signal);
-    if (isFailure) throw new Error(`The catalog stand-in is in mode "${mode}".`);
-  }
+  const simulateRequest = createRequestSimulator(devState, 'catalogMode', DELAY_MS_BY_MODE);
 
   return {
     async search(query, market, { signal } = {}) {
