@@ -1,5 +1,5 @@
 import { useDevValue } from '../devState';
-import { PanelButton, PanelChoice, PanelRow, PanelSection, PanelText } from './controls';
+import { PanelButton, PanelChoice, PanelSection, PanelText } from './controls';
 
 const PERMISSIONS = { 'Not asked': 'requestable', Allowed: 'granted', 'Off in system': 'blocked' };
 const ANSWERS = { 'Allow when asked': 'granted', 'Refuse when asked': 'blocked' };
@@ -10,27 +10,18 @@ function describeNotification({ title, at }) {
 }
 
 export function NotifierSection({ devState, relaunchApp }) {
-  const [permission, setPermission] = useDevValue(
-    devState,
-    'notificationPermission',
-    'requestable'
-  );
   const [pending] = useDevValue(devState, 'pendingNotifications', []);
   const [delivered] = useDevValue(devState, 'deliveredNotifications', []);
 
   return (
     <PanelSection title="Notifications">
-      <PanelRow>
-        {Object.entries(PERMISSIONS).map(([label, value]) => (
-          <PanelButton
-            key={value}
-            label={label}
-            isSelected={value === permission}
-            // The app reads the permission only at launch and on return.
-            onPress={() => setPermission(value).then(relaunchApp)}
-          />
-        ))}
-      </PanelRow>
+      {/* The app reads the permission only at launch and on return. */}
+      <PanelChoice
+        devState={devState}
+        name="notificationPermission"
+        options={PERMISSIONS}
+        onChange={relaunchApp}
+      />
       <PanelChoice devState={devState} name="permissionAnswer" options={ANSWERS} />
       {pending.length === 0 && <PanelText>Nothing is scheduled.</PanelText>}
       {pending.map(notification => (

@@ -33,7 +33,7 @@ export function PanelButton({ label, isSelected = false, onPress }) {
 }
 
 /** Sets the dev value `name`. `options` maps labels to values; the first is the default. */
-export function PanelChoice({ devState, name, options }) {
+export function PanelChoice({ devState, name, options, onChange }) {
   const [currentValue, setValue] = useDevValue(devState, name, Object.values(options)[0]);
   return (
     <PanelRow>
@@ -42,7 +42,7 @@ export function PanelChoice({ devState, name, options }) {
           key={label}
           label={label}
           isSelected={value === currentValue}
-          onPress={() => setValue(value)}
+          onPress={() => setValue(value).then(onChange)}
         />
       ))}
     </PanelRow>
