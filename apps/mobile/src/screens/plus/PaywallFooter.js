@@ -25,6 +25,7 @@ export function PaywallFooter({ isSubscriber }) {
             label="Manage or cancel"
             icon="open-outline"
             variant="secondary"
+            disabled={billing.manageUrl === null}
             onPress={openSubscriptions}
           />
           <AppText variant="caption" tone="softInk" align="center">
