@@ -1,11 +1,5 @@
 import { Children } from 'react';
-import {
-  FlexWidget,
-  IconWidget,
-  OverlapWidget,
-  SvgWidget,
-  TextWidget,
-} from 'react-native-android-widget';
+import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
 import { getLinkAttributes } from './linkAttributes';
 
@@ -75,12 +69,6 @@ export function AndroidPreview({ element, onOpenUrl }) {
       );
     case TextWidget:
       return <div style={{ ...style, ...TEXT_STYLE }}>{props.text}</div>;
-    case IconWidget:
-      return (
-        <div aria-hidden style={{ ...style, fontFamily: props.font, fontSize: props.size }}>
-          {props.icon}
-        </div>
-      );
     case SvgWidget:
       return (
         <img alt="" style={style} src={`data:image/svg+xml,${encodeURIComponent(props.svg)}`} />

@@ -82,6 +82,14 @@ describe.each(Object.entries(SIZES))('the %s widget', (sizeName, size) => {
   });
 });
 
+test('no text or icon follows the font scale', async () => {
+  const { light } = await drawWidget(WIDGET_STATES[0].props, SIZES.medium);
+  const scalingNodes = listNodes(light).filter(
+    ({ props }) => (props.text || props.icon) && props.allowFontScaling !== false
+  );
+  expect(scalingNodes).toEqual([]);
+});
+
 test('the medium widget links to Today, Log Drink, the Scanner and the Craving Reset', async () => {
   const { light } = await drawWidget(WIDGET_STATES[0].props, SIZES.medium);
   const uris = listNodes(light).flatMap(({ props }) => props.clickActionData?.uri ?? []);

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { FlexWidget, IconWidget, TextWidget } from 'react-native-android-widget';
+import { FlexWidget, TextWidget } from 'react-native-android-widget';
 
 const STEP_HEIGHTS = [56, 43, 32, 23, 15, 8];
 
@@ -29,9 +29,16 @@ export function WidgetText({ text, size, maxWidth = Infinity, color, isHeavy = f
   );
 }
 
+/** Drawn as text, because the library's IconWidget always follows the font scale. */
 export function WidgetIcon({ name, size, color }) {
   const glyph = String.fromCodePoint(Ionicons.glyphMap[name]);
-  return <IconWidget font="Ionicons" icon={glyph} size={size} style={{ color }} />;
+  return (
+    <TextWidget
+      text={glyph}
+      allowFontScaling={false}
+      style={{ fontFamily: 'Ionicons', fontSize: size, color }}
+    />
+  );
 }
 
 export function WidgetRow({ style, children }) {
