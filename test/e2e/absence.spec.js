@@ -1,20 +1,12 @@
+import { DAY_MS } from './support/appDriver.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { createEstimate } from './support/records.js';
 
-const DAY_MS = 86_400_000;
 const SIX_A_DAY = { cansPerDay: 6, plan: { pricePerCan: 3 } };
 const WITH_ESTIMATE = {
   dayCount: 6,
   dailyUsage: [],
-  estimates: [
-    {
-      id: 'estimate',
-      at: '2027-01-05T12:00:00.000Z',
-      from: '2027-01-01',
-      to: '2027-01-04',
-      cansPerDay: 3,
-      caffeineMgPerCan: 160,
-    },
-  ],
+  estimates: [createEstimate('2027-01-01', '2027-01-04', 3)],
 };
 
 async function returnAfterAbsence(app, absentDayCount) {
@@ -26,14 +18,6 @@ async function openEstimate(app) {
   await app.launch({ sample: WITH_ESTIMATE });
   await app.tapButton(/See plan$/);
   await app.tapButton(/^About 3 cans a day/);
-}
-
-/** react-native-web derives AppState from the document's visibility. */
-function setVisibilityState(page, visibilityState) {
-  return page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
 }
 
 test('answering 6 a day takes out the 252.00 that 14 silent days added', async ({ app, page }) => {
@@ -61,11 +45,11 @@ test('the question stays until it is answered', async ({ app }) => {
   await expect(app.getControl('Welcome back', 'region')).toContainText('3 days, 7 to 9 Jan');
 });
 
-test('days in the background count as unopened', async ({ app, page }) => {
+test('days in the background count as unopened', async ({ app }) => {
   await app.launch({ sample: SIX_A_DAY });
-  await setVisibilityState(page, 'hidden');
+  await app.setVisibilityState('hidden');
   await app.advanceDays(4);
-  await setVisibilityState(page, 'visible');
+  await app.setVisibilityState('visible');
 
   await expect(app.getControl('Welcome back', 'region')).toContainText('3 days, 7 to 9 Jan');
 });

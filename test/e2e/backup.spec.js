@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { captureSharedFile, pickFile, readStorageEntries } from './support/files.js';
+import { captureSharedFile, pickFile } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { readStorageEntries } from './support/storage.js';
 
 const FIXTURE_URL = new URL('../../apps/mobile/test/fixtures/backupVersion1.json', import.meta.url);
 const FIXTURE_FILE = { name: 'backup.json', buffer: readFileSync(FIXTURE_URL) };
@@ -30,24 +31,20 @@ function parseContents(file) {
   return { ...records, goals };
 }
 
-function listPhotoUris(page) {
-  return page.evaluate(() => globalThis.dwindleDev.services.photos.listPhotoUris());
-}
-
 test('acceptance 11: delete all data returns to Onboarding with no records', async ({
   app,
   page,
 }) => {
   await app.launch();
   await restoreFromOnboarding({ app, page }, FIXTURE_FILE);
-  expect(await listPhotoUris(page)).toHaveLength(1);
+  expect(await app.listPhotoUris()).toHaveLength(1);
   await app.tapButton('Settings');
 
   await deleteAllData(app);
 
   await expect(app.getText(ONBOARDING_TITLE)).toBeVisible();
   expect(JSON.stringify(await readStorageEntries(page))).not.toMatch(/:events:|\bid\b/);
-  expect(await listPhotoUris(page)).toEqual([]);
+  expect(await app.listPhotoUris()).toEqual([]);
   await app.relaunch();
   await expect(app.getText(ONBOARDING_TITLE)).toBeVisible();
 });
@@ -146,7 +143,7 @@ test('a restore that cannot be stored says so and can be retried', async ({ app,
 
   await app.tapButton('Restore');
   await expect(app.getText(/could not be stored, so nothing has changed/)).toBeVisible();
-  expect(await listPhotoUris(page)).toEqual([]);
+  expect(await app.listPhotoUris()).toEqual([]);
 
   await app.setDevValue('storageFault', null);
   await app.tapButton('Restore');

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { setVisibilityState } from './support/visibility.js';
+import { readStoredEvents } from './support/storage.js';
 
 /** Opens the reset with Date.now() fixed, so that only `app.advanceClock` moves the timer. */
 async function startReset(app, page, sample = {}) {
@@ -12,13 +12,6 @@ async function startReset(app, page, sample = {}) {
 async function finishReset(app) {
   await app.advanceClock(90_000);
   await expect(app.getText('Passed?')).toBeVisible();
-}
-
-async function readStoredEvents(page, collection) {
-  const entries = await page.evaluate(() => Object.entries(localStorage));
-  return entries
-    .filter(([key]) => key.includes(':events:'))
-    .flatMap(([, json]) => JSON.parse(json)[collection]);
 }
 
 function expectStoredEvents(page, collection, expectedEvents) {
@@ -89,9 +82,9 @@ test.describe('on the first day', () => {
   test('backgrounding the app stores the duration without a prompt', async ({ app, page }) => {
     await app.advanceClock(20_000);
 
-    await setVisibilityState(page, 'hidden');
+    await app.setVisibilityState('hidden');
     await app.advanceClock(600_000);
-    await setVisibilityState(page, 'visible');
+    await app.setVisibilityState('visible');
 
     await expect(app.getControl('Craving')).toBeVisible();
     await expectStoredEvents(page, 'cravings', [{ outcome: null, durationS: 20 }]);

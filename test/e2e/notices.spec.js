@@ -1,20 +1,9 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { createCustomDrink } from './support/records.js';
 
 const FIRST_DAY = '2026-12-23';
 const SECOND_WEEK_DAY = '2026-12-30';
-const DRINK = {
-  id: 'drink',
-  barcode: null,
-  brand: '',
-  name: 'Energy',
-  sizeMl: 500,
-  caffeineMg: 160,
-  market: '',
-  caffeineBasis: 'own',
-  source: 'custom',
-  favorite: true,
-  removed: false,
-};
+const DRINK = createCustomDrink('Energy', 500, 160);
 
 function createLogs(day, canCount, caffeineMg) {
   return Array.from({ length: canCount }, (_, index) => ({

@@ -167,8 +167,7 @@ test('a subscriber is sent to the store to manage or cancel', async ({ app, page
 
   await app.tapButton('Manage or cancel');
 
-  const urls = await page.evaluate(() => globalThis.dwindleDev.services.systemSettings.openedUrls);
-  expect(urls).toEqual(['https://apps.apple.com/account/subscriptions']);
+  expect(await app.listOpenedUrls()).toEqual(['https://apps.apple.com/account/subscriptions']);
 });
 
 test('the Paywall links to the terms and the privacy policy', async ({ app, page }) => {

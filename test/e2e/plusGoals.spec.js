@@ -15,10 +15,6 @@ async function pickPhoto(app, page, { buttonName = 'Add a photo', file = IMAGE_P
   await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 }
 
-function listPhotoUris(page) {
-  return page.evaluate(() => globalThis.dwindleDev.services.photos.listPhotoUris());
-}
-
 test('acceptance 10: a second goal opens the Paywall, and saves with a photo in the trial', async ({
   app,
   page,
@@ -86,41 +82,41 @@ test.describe('photo files', () => {
   });
 
   test('a replaced photo is deleted', async ({ app, page }) => {
-    const [originalUri] = await listPhotoUris(page);
+    const [originalUri] = await app.listPhotoUris();
 
     await pickPhoto(app, page, { buttonName: 'Change photo' });
     await app.tapButton('Save goal');
 
     await expect
-      .poll(() => listPhotoUris(page))
+      .poll(() => app.listPhotoUris())
       .toEqual([expect.not.stringContaining(originalUri)]);
   });
 
-  test("a deleted goal's photo is deleted", async ({ app, page }) => {
+  test("a deleted goal's photo is deleted", async ({ app }) => {
     await app.tapButton('Delete goal');
     await app.tapButton('Delete');
 
-    await expect.poll(() => listPhotoUris(page)).toEqual([]);
+    await expect.poll(() => app.listPhotoUris()).toEqual([]);
   });
 
   test('a failed save keeps only the original photo', async ({ app, page }) => {
-    const originalUris = await listPhotoUris(page);
+    const originalUris = await app.listPhotoUris();
     await pickPhoto(app, page, { buttonName: 'Change photo' });
     await app.setDevValue('storageFault', 'writes');
 
     await app.tapButton('Save goal');
 
     await expect(page.getByRole('alert')).toContainText('That was not saved.');
-    await expect.poll(() => listPhotoUris(page)).toEqual(originalUris);
+    await expect.poll(() => app.listPhotoUris()).toEqual(originalUris);
   });
 
   test('an unreferenced photo is deleted at launch', async ({ app, page }) => {
-    const originalUris = await listPhotoUris(page);
+    const originalUris = await app.listPhotoUris();
     await page.evaluate(() => globalThis.dwindleDev.services.photos.saveBase64('AAAA'));
 
     await app.relaunch();
 
-    await expect.poll(() => listPhotoUris(page)).toEqual(originalUris);
+    await expect.poll(() => app.listPhotoUris()).toEqual(originalUris);
   });
 
   test('a corrupt image shows an error and keeps the current photo', async ({ app, page }) => {

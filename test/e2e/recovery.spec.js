@@ -1,5 +1,6 @@
-import { captureSharedFile, pickFile, readStorageEntries } from './support/files.js';
+import { captureSharedFile, pickFile } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { readStorageEntries } from './support/storage.js';
 
 async function relaunchWithValue({ app, page }, keySuffix, value) {
   const key = Object.keys(await readStorageEntries(page)).find(name => name.endsWith(keySuffix));

@@ -71,7 +71,7 @@ for (const [permissionAnswer, buttonLabel] of Object.entries({
   });
 }
 
-test('permission granted in system settings applies on return', async ({ app, page }) => {
+test('permission granted in system settings applies on return', async ({ app }) => {
   await app.launch({
     sample: { dayCount: 3, settings: { notifyCheckIn: true } },
     devValues: { notificationPermission: 'blocked' },
@@ -80,7 +80,7 @@ test('permission granted in system settings applies on return', async ({ app, pa
   await app.tapButton('Open system settings');
 
   await app.setDevValue('notificationPermission', 'granted');
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await app.setVisibilityState('visible');
 
   await expect(app.getControl('Daily check-in', 'switch')).toBeChecked();
   await expect(app.getText('Off in system settings')).toHaveCount(0);

@@ -21,10 +21,7 @@ test('acceptance 5: a denied camera gives an explanation with Settings and Searc
   await expectAccessible(page);
 
   await app.tapButton('Open Settings');
-  const openedUrls = await page.evaluate(
-    () => globalThis.dwindleDev.services.systemSettings.openedUrls
-  );
-  expect(openedUrls).toEqual(['app-settings:']);
+  expect(await app.listOpenedUrls()).toEqual(['app-settings:']);
 
   await app.tapButton('Search');
   await expect(app.getControl('Search drinks', 'textbox')).toBeVisible();

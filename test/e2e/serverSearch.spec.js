@@ -1,5 +1,6 @@
 import { getDrinkRows } from './support/drinks.js';
 import { expect, test } from './support/fixtures.js';
+import { readStorageEntries } from './support/storage.js';
 
 const SERVER_DRINK = {
   id: 'gtin:2000000000022',
@@ -42,7 +43,7 @@ for (const [failure, handleRoute] of [
 
     expect(await getDrinkRows(page, 'Catalog').count()).toBe(1);
     await expect(page.getByText('The online catalog didn’t answer')).toBeVisible();
-    const storageKeys = await page.evaluate(() => Object.keys(localStorage));
+    const storageKeys = Object.keys(await readStorageEntries(page));
     expect(storageKeys.join()).not.toContain('catalogCache');
   });
 }

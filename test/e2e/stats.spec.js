@@ -1,20 +1,9 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { createCustomDrink, createEstimate } from './support/records.js';
 
 const TODAY = '2027-01-06';
 const FILL_COLORS = { green: '#3FA56C', amber: '#E9A21B', red: '#E0564A' };
-const DRINK_WITH_70_MG = {
-  id: 'volt-mini',
-  barcode: null,
-  brand: 'Volt',
-  name: 'Mini',
-  sizeMl: 250,
-  caffeineMg: 70,
-  market: 'UK',
-  caffeineBasis: 'own',
-  source: 'custom',
-  favorite: true,
-  removed: false,
-};
+const DRINK_WITH_70_MG = createCustomDrink('Volt Mini', 250, 70);
 
 async function openStats(app, sample) {
   await app.launch({ sample });
@@ -102,14 +91,7 @@ test('earlier months go back as far as the start of the plan', async ({ app }) =
 });
 
 test('estimated days are shown as estimates', async ({ app }) => {
-  const estimate = {
-    id: 'estimate-1',
-    at: `${TODAY}T09:00:00.000Z`,
-    from: '2027-01-03',
-    to: '2027-01-05',
-    cansPerDay: 2,
-    caffeineMgPerCan: 160,
-  };
+  const estimate = createEstimate('2027-01-03', '2027-01-05', 2);
   await openStats(app, { dayCount: 4, dailyUsage: [1], estimates: [estimate] });
 
   await expect(app.getText('About 1,120 mg')).toBeVisible();

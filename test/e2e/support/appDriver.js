@@ -1,7 +1,7 @@
 /** A Wednesday at noon. */
 export const DEFAULT_NOW = '2027-01-06T12:00:00Z';
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const LAUNCH_TIMEOUT_MS = 90_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
@@ -58,6 +58,14 @@ export function createAppDriver(page) {
     for (let index = 0; index < dayCount; index++) await advanceClock(DAY_MS);
   }
 
+  /** react-native-web derives AppState from `visibilityState`: 'hidden' or 'visible'. */
+  function setVisibilityState(visibilityState) {
+    return page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+
   return {
     launch,
     relaunch,
@@ -66,12 +74,16 @@ export function createAppDriver(page) {
     setDevValue,
     advanceClock,
     advanceDays,
+    setVisibilityState,
     setClock: now => setDevValue('clockOffsetMs', Date.parse(now) - Date.now()),
     getText: text => page.getByText(text, { exact: true }).filter({ visible: true }),
     tapButton: name => getControl(name).click(),
     selectOption: name => getControl(name, 'radio').click(),
     openTab: name => getControl(name, 'tab').click(),
     fillField: (name, text) => getControl(name, 'textbox').fill(text),
+    listOpenedUrls: () =>
+      page.evaluate(() => globalThis.dwindleDev.services.systemSettings.openedUrls),
+    listPhotoUris: () => page.evaluate(() => globalThis.dwindleDev.services.photos.listPhotoUris()),
     openLink: url => page.evaluate(link => globalThis.dwindleDev.services.links.openUrl(link), url),
   };
 }

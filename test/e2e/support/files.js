@@ -16,10 +16,3 @@ export async function pickFile(page, button, { name, buffer }) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
   await chooser.setFiles(filePath);
 }
-
-/** Returns the app's storage entries, as an object of raw strings. */
-export function readStorageEntries(page) {
-  return page.evaluate(() =>
-    Object.fromEntries(Object.entries(localStorage).filter(([key]) => key.startsWith('dwindle:')))
-  );
-}

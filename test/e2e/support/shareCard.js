@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { captureSharedFile } from './files.js';
 
 /** Taps "Share card", and returns the PNG's size and the RGB values of its top left pixel. */
 export async function downloadShareCard(app, page) {
-  const pendingDownload = page.waitForEvent('download');
-  await app.tapButton('Share card');
-  const download = await pendingDownload;
-  const base64 = await readFile(await download.path(), 'base64');
+  const { buffer } = await captureSharedFile(page, app.getControl('Share card'));
+  const base64 = buffer.toString('base64');
 
   return page.evaluate(async dataUri => {
     const image = await createImageBitmap(await (await fetch(dataUri)).blob());
