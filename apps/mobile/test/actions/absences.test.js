@@ -6,14 +6,11 @@ import {
   saveEstimate,
 } from '../../src/actions/absences';
 import { createEmptyRecords } from '../../src/storage';
+import { applyAction } from '../support/store';
 
 const MOMENT = { at: '2027-01-21T12:00:00.000Z', day: '2027-01-21', time: '12:00' };
 const ABSENCE = { from: '2027-01-07', to: '2027-01-20' };
 const ANSWER = { id: 'estimate', moment: MOMENT, absence: ABSENCE, cansPerDay: 6 };
-
-function applyAction(records, action, input) {
-  return { ...records, ...action(records, input).set };
-}
 
 const recordsBeforeReturn = createSampleRecords('2027-01-06');
 const recordsOnReturn = applyAction(recordsBeforeReturn, recordOpenedDay, MOMENT.day);
@@ -55,7 +52,12 @@ test('reopenAbsence reverts an answer', () => {
 });
 
 test('saveEstimate keeps the estimates in date order', () => {
-  const earlierEstimate = { id: 'earlier', from: '2027-01-01', to: '2027-01-04' };
+  const earlierEstimate = {
+    ...answeredRecords.estimates[0],
+    id: 'earlier',
+    from: '2027-01-01',
+    to: '2027-01-04',
+  };
   const { estimates } = applyAction(answeredRecords, saveEstimate, earlierEstimate);
   expect(estimates.map(estimate => estimate.id)).toEqual(['earlier', 'estimate']);
 });

@@ -9,6 +9,7 @@ import {
   deleteGoal,
   editGoal,
 } from '../../src/actions/goals';
+import { applyAction } from '../support/store';
 
 const START_DAY = '2027-01-06';
 const SAVED_PER_DAY = 5;
@@ -18,8 +19,8 @@ function createScenario() {
   let records = createSampleRecords(START_DAY);
   let today = START_DAY;
 
-  function applyAction(action, input) {
-    records = { ...records, ...action(records, input)?.set };
+  function dispatchAction(action, input) {
+    records = applyAction(records, action, input);
   }
 
   function getMoment() {
@@ -41,12 +42,12 @@ function createScenario() {
       Object.fromEntries(getAllocation().goals.map(goal => [goal.id, goal.savedAmount])),
     accrueSavings: amount => (today = addDays(today, amount / SAVED_PER_DAY)),
     addGoal: (id, targetAmount, shouldActivate) =>
-      applyAction(addGoal, { id, name: id, targetAmount, shouldActivate, moment: getMoment() }),
+      dispatchAction(addGoal, { id, name: id, targetAmount, shouldActivate, moment: getMoment() }),
     setTarget: (id, targetAmount) =>
-      applyAction(editGoal, { id, name: id, targetAmount, photoUri: null }),
-    activateGoal: id => applyAction(activateGoal, { id, today }),
-    deleteGoal: id => applyAction(deleteGoal, id),
-    completeReachedGoal: () => applyAction(completeReachedGoal, getMoment()),
+      dispatchAction(editGoal, { id, name: id, targetAmount, photoUri: null }),
+    activateGoal: id => dispatchAction(activateGoal, { id, today }),
+    deleteGoal: id => dispatchAction(deleteGoal, id),
+    completeReachedGoal: () => dispatchAction(completeReachedGoal, getMoment()),
   };
 }
 

@@ -2,9 +2,9 @@ import { seedDrinks } from '@dwindle/catalog';
 
 import { createOwnDrink, saveDrink } from '../../src/actions/drinks';
 import { createPlan } from '../../src/actions/onboarding';
-import { createStore } from '../../src/storage';
 import { createId } from '../../src/utils/ids';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { commitAction, loadStore } from '../support/store';
 
 export const TODAY = '2027-01-06';
 
@@ -26,15 +26,10 @@ const ANSWERS = {
 
 /** Returns a loaded store with a plan and no drinks. */
 export async function createPlannedStore(storage = createMemoryStorage()) {
-  const store = createStore(storage);
-  await store.load();
+  const store = await loadStore(storage);
   const plan = createPlan({ id: 'plan', startDate: TODAY, answers: ANSWERS });
   await store.commit(() => ({ set: { plan } }));
   return store;
-}
-
-export function commitAction(store, action, input) {
-  return store.commit(records => action(records, input));
 }
 
 /** Saves a drink as the Custom form does, and resolves with it. */

@@ -4,8 +4,8 @@ import { removeDrink, setFavorite } from '../../src/actions/drinks';
 import { logDrink } from '../../src/actions/logs';
 import { findLocalDrink } from '../../src/catalog/localCatalog';
 import { listOwnDrinks } from '../../src/catalog/ownDrinks';
+import { commitAction } from '../support/store';
 import {
-  commitAction,
   createPlannedStore,
   MONSTER,
   MONSTER_WITH_OTHER_BARCODE,

@@ -4,9 +4,10 @@ import { createSampleRecords } from '../../dev/samples/createSampleRecords';
 import { updateSettings } from '../../src/actions/settings';
 import { ReminderScheduler } from '../../src/effects/ReminderScheduler';
 import { createNotifier } from '../../src/services/notifier';
-import { createEmptyRecords, createStore } from '../../src/storage';
+import { createEmptyRecords } from '../../src/storage';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { actAndSettle, renderEffect } from '../support/renderEffect';
+import { commitAction, loadStore } from '../support/store';
 import { DENIED_RESPONSE, GRANTED_RESPONSE } from './notificationsMock';
 
 jest.mock('expo-notifications', () => require('./notificationsMock').createNotificationsMock());
@@ -18,8 +19,7 @@ const BOTH_REMINDERS = { notifyCheckIn: true, notifyMilestones: true };
 let storage;
 
 async function storePlan(settings) {
-  const store = createStore(storage);
-  await store.load();
+  const store = await loadStore(storage);
   await store.replaceRecords(createSampleRecords(TODAY, { settings }));
 }
 
@@ -28,7 +28,7 @@ function launchApp() {
 }
 
 function changeSettings(store, fields) {
-  return store.commit(records => updateSettings(records, fields));
+  return commitAction(store, updateSettings, fields);
 }
 
 async function listTriggers() {

@@ -1,5 +1,6 @@
 import { createStore } from '../../src/storage';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { loadStore } from '../support/store';
 import {
   createFixtureStorage,
   createHistory,
@@ -7,7 +8,6 @@ import {
   DECEMBER_KEY,
   FIXTURE_RECORDS,
   JANUARY_KEY,
-  launchStore,
   listLogIds,
   PROFILE_KEY,
   putLog,
@@ -21,7 +21,7 @@ let store;
 
 beforeEach(async () => {
   storage = createFixtureStorage();
-  store = await launchStore(storage);
+  store = await loadStore(storage);
   jest.spyOn(storage, 'setItem');
 });
 
@@ -68,7 +68,7 @@ describe('a commit', () => {
 
   test('survives a relaunch when it is the first on a new install', async () => {
     const emptyStorage = createMemoryStorage();
-    const newStore = await launchStore(emptyStorage);
+    const newStore = await loadStore(emptyStorage);
 
     await newStore.commit(putLog(createLog('log-new')));
 

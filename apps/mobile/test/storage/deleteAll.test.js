@@ -1,11 +1,7 @@
 import { createEmptyRecords, deleteAllData } from '../../src/storage';
 import backupFixture from '../fixtures/backupVersion1.json';
-import {
-  createFixtureStorage,
-  createMemoryPhotos,
-  launchStore,
-  readStoredRecords,
-} from './helpers';
+import { loadStore } from '../support/store';
+import { createFixtureStorage, createMemoryPhotos, readStoredRecords } from './helpers';
 
 let storage;
 let store;
@@ -17,7 +13,7 @@ beforeEach(async () => {
     'dwindle:device:catalogCache': '[]',
     'other:key': 'kept',
   });
-  store = await launchStore(storage);
+  store = await loadStore(storage);
   services = {
     files: { removeExports: jest.fn() },
     notifier: { cancelAll: jest.fn() },

@@ -5,11 +5,11 @@ import { deepStrictEqual } from 'node:assert';
 import { createBackup, parseBackup } from '../../src/storage';
 import { createFaultyStorage, FAULT_KINDS } from '../support/faultyStorage';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { loadStore } from '../support/store';
 import {
   createFixtureStorage,
   createMemoryPhotos,
   FIXTURE_RECORDS,
-  launchStore,
   readStoredRecords,
   sortEvents,
 } from './helpers';
@@ -35,7 +35,7 @@ function applyToModel(records, action) {
 /** Commits `actions` concurrently to a copy of `source`. A null `faultKind` breaks nothing. */
 async function replayBatch(source, actions, faultKind = null, writeIndex = 0) {
   const storage = createFaultyStorage(createMemoryStorage(Object.fromEntries(source.entries)));
-  const store = await launchStore(storage);
+  const store = await loadStore(storage);
   if (faultKind) storage.injectFault(faultKind, writeIndex);
   const results = await Promise.allSettled(actions.map(store.commit));
   storage.clearFault();
@@ -95,7 +95,7 @@ test.each(SEEDS)('nothing confirmed is lost or doubled, with seed %i', async see
 
 test('records made by random actions export to a backup that restores', async () => {
   const createRandomAction = createActionGenerator(SEEDS[0]);
-  const store = await launchStore(createFixtureStorage());
+  const store = await loadStore(createFixtureStorage());
   for (let index = 0; index < 200; index++) {
     await store.commit(createRandomAction(store.getState().records));
   }

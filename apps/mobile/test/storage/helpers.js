@@ -1,11 +1,11 @@
 import { addDays } from '@dwindle/taper';
 
-import { createStore } from '../../src/storage';
 import { mapCollections } from '../../src/storage/records';
 import backupFixture from '../fixtures/backupVersion1.json';
 import storageFixture from '../fixtures/storageVersion1.json';
 import { createFaultyStorage } from '../support/faultyStorage';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { loadStore } from '../support/store';
 
 export const FIXTURE_RECORDS = backupFixture.records;
 export const PROFILE_KEY = 'dwindle:g3:profile';
@@ -16,14 +16,8 @@ export function createFixtureStorage(overrides) {
   return createFaultyStorage(createMemoryStorage({ ...storageFixture, ...overrides }));
 }
 
-export async function launchStore(storage) {
-  const store = createStore(storage);
-  await store.load();
-  return store;
-}
-
 export async function readStoredRecords(storage) {
-  const { status, records, failure } = (await launchStore(storage)).getState();
+  const { status, records, failure } = (await loadStore(storage)).getState();
   if (status === 'failed') throw failure;
   return records;
 }

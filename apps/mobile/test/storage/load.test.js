@@ -1,12 +1,12 @@
 import { createEmptyRecords } from '../../src/storage';
 import storageFixture from '../fixtures/storageVersion1.json';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { loadStore } from '../support/store';
 import {
   createFixtureStorage,
   createLog,
   DECEMBER_KEY,
   FIXTURE_RECORDS,
-  launchStore,
   PROFILE_KEY,
   putLog,
   readStoredRecords,
@@ -43,14 +43,14 @@ describe.each([
   }
 
   test(`fails the load as '${expectedCode}'`, async () => {
-    const store = await launchStore(createDamagedStorage());
+    const store = await loadStore(createDamagedStorage());
 
     expect(store.getState()).toMatchObject({ status: 'failed', failure: { code: expectedCode } });
   });
 
   test('is not overwritten by a commit', async () => {
     const storage = createDamagedStorage();
-    const store = await launchStore(storage);
+    const store = await loadStore(storage);
 
     await expect(store.commit(putLog(createLog('log-new')))).rejects.toThrow("'failed'");
 
@@ -62,7 +62,7 @@ test.each(['getAllKeys', 'getItem', 'multiGet'])('a rejected %s fails the load',
   const storage = createFixtureStorage();
   jest.spyOn(storage, method).mockRejectedValue(new Error('I/O error'));
 
-  const store = await launchStore(storage);
+  const store = await loadStore(storage);
 
   expect(store.getState()).toMatchObject({ status: 'failed', failure: { code: 'unavailable' } });
 });
@@ -70,7 +70,7 @@ test.each(['getAllKeys', 'getItem', 'multiGet'])('a rejected %s fails the load',
 test('a failed load can be retried', async () => {
   const storage = createFixtureStorage();
   jest.spyOn(storage, 'multiGet').mockRejectedValueOnce(new Error('I/O error'));
-  const store = await launchStore(storage);
+  const store = await loadStore(storage);
 
   await store.load();
 
@@ -84,7 +84,7 @@ test('a failed load can be retried', async () => {
 test("a load removes obsolete generations and leaves other libraries' keys", async () => {
   const storage = createFixtureStorage({ 'dwindle:g2:profile': '{}', 'other:g2:profile': 'kept' });
 
-  await launchStore(storage);
+  await loadStore(storage);
 
   expect(await storage.getAllKeys()).toEqual([...Object.keys(storageFixture), 'other:g2:profile']);
 });
@@ -92,16 +92,16 @@ test("a load removes obsolete generations and leaves other libraries' keys", asy
 describe('a device value', () => {
   test('survives a relaunch', async () => {
     const storage = createMemoryStorage();
-    await (await launchStore(storage)).setDeviceValue('subscription', { state: 'trial' });
+    await (await loadStore(storage)).setDeviceValue('subscription', { state: 'trial' });
 
-    const store = await launchStore(storage);
+    const store = await loadStore(storage);
 
     expect(store.getState().deviceValues).toEqual({ subscription: { state: 'trial' } });
   });
 
   test('is removed by null', async () => {
     const storage = createMemoryStorage({ 'dwindle:device:cache': '[1]' });
-    const store = await launchStore(storage);
+    const store = await loadStore(storage);
 
     await store.setDeviceValue('cache', null);
 
@@ -110,7 +110,7 @@ describe('a device value', () => {
   });
 
   test('is dropped without failing the load when it is corrupt', async () => {
-    const store = await launchStore(createFixtureStorage({ 'dwindle:device:cache': '[{"id' }));
+    const store = await loadStore(createFixtureStorage({ 'dwindle:device:cache': '[{"id' }));
 
     expect(store.getState().status).toBe('ready');
     expect(store.getState().deviceValues).toStrictEqual({});

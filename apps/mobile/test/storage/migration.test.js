@@ -1,6 +1,7 @@
 import { parseBackup } from '../../src/storage';
 import backupFixture from '../fixtures/backupVersion1.json';
-import { createFixtureStorage, FIXTURE_RECORDS, launchStore, readStoredRecords } from './helpers';
+import { loadStore } from '../support/store';
+import { createFixtureStorage, FIXTURE_RECORDS, readStoredRecords } from './helpers';
 
 // Simulates a release with format 2. Applying this migration twice would double the costs again.
 jest.mock('../../src/storage/migrations', () => ({
@@ -30,7 +31,7 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
   async writeIndex => {
     const storage = createFixtureStorage();
     storage.injectFault('cutOff', writeIndex);
-    await launchStore(storage);
+    await loadStore(storage);
     storage.clearFault();
 
     expect(listCosts(await readStoredRecords(storage))).toEqual(MIGRATED_COSTS);

@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { createBackup, createEmptyRecords, parseBackup, restoreBackup } from '../../src/storage';
 import backupFixture from '../fixtures/backupVersion1.json';
 import { FAULT_KINDS } from '../support/faultyStorage';
+import { loadStore } from '../support/store';
 import {
   createFixtureStorage,
   createLog,
   createMemoryPhotos,
   FIXTURE_RECORDS,
-  launchStore,
   PROFILE_KEY,
   readStoredRecords,
   sortEvents,
@@ -25,7 +25,7 @@ const WRITE_INDEXES_UP_TO_SWITCH = [0, 1, 2, 3];
 
 async function createDevice(storageOverrides) {
   const storage = createFixtureStorage(storageOverrides);
-  const store = await launchStore(storage);
+  const store = await loadStore(storage);
   return { storage, store, photos: createMemoryPhotos(backupFixture.photos) };
 }
 

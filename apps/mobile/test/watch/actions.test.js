@@ -3,15 +3,11 @@ import fc from 'fast-check';
 import { deleteLog, findLog } from '../../src/actions/logs';
 import { clearTriggerRequest, receiveWatchActions } from '../../src/actions/watch';
 import { createEmptyRecords } from '../../src/storage';
-import { applyChange, createDataset } from '../../src/storage/partitions';
+import { applyAction } from '../support/store';
 import { createExampleRecords } from '../widgets/exampleRecords';
 import batch from './examples/batch.json';
 
 const ACTIONS = Object.fromEntries(batch.actions.map(action => [action.id, action]));
-
-function applyAction(records, action, input) {
-  return applyChange(createDataset(records), action(records, input)).records;
-}
 
 function receiveActions(actions, records = createExampleRecords([])) {
   return applyAction(records, receiveWatchActions, {
