@@ -10,7 +10,7 @@ function getWeekIntake(daily, weekIndex) {
 
 /**
  * Compares the last two finished weeks, and returns both if the later had fewer cans but more
- * caffeine; otherwise null. Weeks with an estimate are not compared, since their caffeine is a guess.
+ * caffeine; otherwise null. Weeks with an estimate are not compared, since their caffeine is estimated.
  */
 export function findCaffeineRise(progress) {
   const { daily, currentWeek } = progress;

@@ -8,7 +8,7 @@ import { roundMoney } from './prices.js';
 export function sumCansAvoided({ plan, usage, todayIndex, skipsToday }) {
   const dailyBaseline = plan.baselinePerWeek / DAYS_PER_WEEK;
   const unusedCansToday = dailyBaseline - usage[todayIndex];
-  // A skip is an advance on what today adds once it is finished, so it is never counted twice.
+  // Skips count only while today is unfinished. A finished day uses its usage alone.
   const cansAvoidedToday = Math.min(skipsToday, unusedCansToday);
 
   const prices = [{ from: plan.startDate, pricePerCan: plan.pricePerCan }, ...(plan.prices ?? [])];

@@ -10,22 +10,22 @@ function getCansAvoidedAt(progress, dayIndex) {
 }
 
 /**
- * Summarizes any day in constant time. A day before the plan or after today is not judged: it is
+ * Summarizes any day in constant time. A day before the plan or after today is not evaluated: it is
  * neither kept nor a slip day, and it saves nothing. `cansAvoided` and `saved` can be negative.
  */
 export function getDaySummary(progress, day) {
   const { plan, daily } = progress;
   const dayIndex = countDaysBetween(plan.startDate, day);
   const isFuture = dayIndex > progress.dayIndex;
-  const isJudged = dayIndex >= 0 && !isFuture;
-  const cansAvoided = isJudged ? getCansAvoidedAt(progress, dayIndex) : 0;
+  const isEvaluated = dayIndex >= 0 && !isFuture;
+  const cansAvoided = isEvaluated ? getCansAvoidedAt(progress, dayIndex) : 0;
   return {
     day,
     usage: daily.usage[dayIndex] ?? 0,
     caffeineMg: daily.caffeineMg[dayIndex] ?? 0,
     share: getDailyShare(daily.quotas[dayIndex] ?? getWeekOf(progress, day).quota),
-    isKept: isJudged && isDayKept(daily, dayIndex),
-    isSlipDay: isJudged && daily.slipFlags[dayIndex] === 1,
+    isKept: isEvaluated && isDayKept(daily, dayIndex),
+    isSlipDay: isEvaluated && daily.slipFlags[dayIndex] === 1,
     isEstimate: daily.estimateFlags[dayIndex] === 1,
     isFuture,
     cansAvoided,

@@ -5,7 +5,7 @@ import { deriveWeeks } from './weeks.js';
 
 /**
  * Projects a new plan, assuming that each quota is used exactly. `finishDate` is the first day at
- * the target, `savedOnTheWay` the money saved before it, and `savedPerYear` that of a year after it.
+ * the target, `savedDuringTaper` the money saved before it, and `savedPerYear` that of a year after it.
  */
 export function previewPlan(plan) {
   const { baselinePerWeek, pricePerCan, startDate } = plan;
@@ -15,14 +15,14 @@ export function previewPlan(plan) {
     quota,
   }));
   const targetWeek = weeks.at(-1);
-  const cansOnTheWay = weeks
+  const cansDuringTaper = weeks
     .slice(0, -1)
     .reduce((total, week) => total + baselinePerWeek - week.quota, 0);
   const cansPerYear = ((baselinePerWeek - targetWeek.quota) * DAYS_PER_YEAR) / DAYS_PER_WEEK;
   return {
     weeks,
     finishDate: targetWeek.startDate,
-    savedOnTheWay: roundMoney(cansOnTheWay * pricePerCan),
+    savedDuringTaper: roundMoney(cansDuringTaper * pricePerCan),
     savedPerYear: roundMoney(cansPerYear * pricePerCan),
   };
 }

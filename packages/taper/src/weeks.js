@@ -10,7 +10,7 @@ export function getWeekIndex(dayIndex) {
 /**
  * Applies the plan's schedules and holds to `usage`, the cans of each day of whole weeks. Returns
  * - `weeks`;
- * - `quotas`: the weekly quota that each day is judged by, which differs from its week's quota on
+ * - `quotas`: the weekly quota that each day is evaluated by, which differs from its week's quota on
  *   the days before a mid-week adjustment;
  * - `remainingQuotas`: the steps after the last week, ending with the target.
  */

@@ -49,7 +49,7 @@ describe('absences', () => {
 });
 
 describe('estimates', () => {
-  test('answering 6 a day takes out the 252.00 that 14 silent days added', () => {
+  test('an estimate of 6 a day subtracts the 252.00 of 14 unlogged days', () => {
     const plan = { ...PLAN, baselinePerWeek: 42, pricePerCan: 3 };
     expect(deriveOnDay(14, { plan }).saved).toBe(252);
     expect(deriveOnDay(14, { plan, estimates: [createEstimate(0, 13, 6)] }).saved).toBe(0);
@@ -73,7 +73,7 @@ describe('estimates', () => {
     expect(getDaySummary(progress, getDay(1))).toMatchObject({ usage: 3, caffeineMg: 320 });
   });
 
-  test('an estimate never hides logged cans', () => {
+  test('an estimate below the logged usage is ignored', () => {
     const progress = deriveOnDay(5, {
       drinkLogs: createDailyLogs(1, [4]),
       estimates: [createEstimate(1, 3, 1)],

@@ -25,7 +25,7 @@ describe('adjusting a plan', () => {
     expect(listQuotas(deriveOnDay(21, { plan }).weeks)).toEqual([14, 11, 42, 33.5, 27]);
   });
 
-  test('days before the change are judged by the old quota', () => {
+  test('days before the change are evaluated by the old quota', () => {
     const progress = deriveOnDay(18, { plan, drinkLogs: createDailyLogs(14, [6, 6, 6, 6]) });
     const slipDays = [14, 15, 16, 17].filter(
       dayIndex => getDaySummary(progress, getDay(dayIndex)).isSlipDay
@@ -68,7 +68,7 @@ describe('adjusting a plan', () => {
     ['another goal', 17, { basePerWeek: 9, goalType: 'reduce', targetPerWeek: 3 }, true],
     ['another pace at the target', 105, { basePerWeek: 0, paceFactor: 0.1 }, false],
     ['another base at the target', 105, { basePerWeek: 7 }, true],
-  ])('isScheduleChanged judges %s', (_, dayIndex, fields, expected) => {
+  ])('isScheduleChanged evaluates %s', (_, dayIndex, fields, expected) => {
     expect(isScheduleChanged(deriveOnDay(dayIndex), { ...PLAN, ...fields })).toBe(expected);
   });
 
@@ -93,7 +93,7 @@ describe('correcting the set-up', () => {
     expect(deriveOnDay(2, { plan }).saved).toBe(18);
   });
 
-  test('earlier days are judged again', () => {
+  test('earlier days are evaluated again', () => {
     const records = { plan: applySetUp(PLAN, setUp), drinkLogs: createDailyLogs(0, [3, 3]) };
     expect(deriveOnDay(2, records).currentStreak).toBe(2);
   });
@@ -105,7 +105,7 @@ describe('recent intake', () => {
     expect(getRecentIntake(deriveOnDay(14, { drinkLogs }))).toBe(42);
   });
 
-  test('a heavy today raises it', () => {
+  test('high usage today raises it', () => {
     expect(getRecentIntake(deriveOnDay(14, { drinkLogs: createDailyLogs(13, [2, 6]) }))).toBe(8);
   });
 

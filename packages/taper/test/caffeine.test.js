@@ -53,7 +53,7 @@ describe('caffeine at bedtime', () => {
     expect(estimateMg([createDose('03:00')], { bedtime: '08:00', now })).toBe(80);
   });
 
-  test('no recent drink leaves nothing', () => {
+  test('the estimate is 0 without a recent log', () => {
     expect(estimateMg([createDose('12:00', '2026-12-01')])).toBe(0);
   });
 });

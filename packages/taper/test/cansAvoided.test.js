@@ -14,7 +14,7 @@ describe('cans avoided', () => {
     expect(deriveOnDay(4, { drinkLogs })).toMatchObject({ cansAvoided: 4, saved: 10 });
   });
 
-  test('a day over the baseline takes from the total', () => {
+  test('a day over the baseline reduces the total', () => {
     expect(deriveOnDay(3, { drinkLogs: createDailyLogs(0, [0, 5, 0]) }).cansAvoided).toBe(1);
   });
 
@@ -23,7 +23,7 @@ describe('cans avoided', () => {
     expect(progress).toMatchObject({ cansAvoided: 0, saved: 0, netSaved: -7.5 });
   });
 
-  test('cans over the baseline today take from the total at once', () => {
+  test('cans over the baseline today reduce the total immediately', () => {
     expect(deriveOnDay(1, { drinkLogs: createDailyLogs(1, [3]) }).cansAvoided).toBe(1);
   });
 

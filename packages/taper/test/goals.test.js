@@ -65,7 +65,7 @@ describe('findReachedGoal', () => {
     expect(findReachedGoal(deriveGoals(goals, 3.3)).id).toBe('pen');
   });
 
-  test('a goal one cent short is not reached', () => {
+  test('a goal one cent below its target is not reached', () => {
     expect(findReachedGoal(deriveGoals([createGoal('book', 50)], 49.99))).toBeNull();
   });
 });

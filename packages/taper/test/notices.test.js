@@ -35,13 +35,13 @@ describe('the offer to adjust', () => {
     expect(findNoticeOnDay(8, { drinkLogs: createOverWeeks([0]) })).toBeNull();
   });
 
-  test.each([[7], [14]])('two weeks over in a row bring it on day %d', dayIndex => {
+  test.each([[7], [14]])('two weeks over in a row trigger it on day %d', dayIndex => {
     expect(findNoticeOnDay(dayIndex, { drinkLogs: createOverWeeks([0, 1]) }).id).toBe(
       'adjustment:1'
     );
   });
 
-  test('two weeks over with a good week between do not', () => {
+  test('two weeks over with a week on budget between do not trigger it', () => {
     const records = { drinkLogs: createOverWeeks([0, 2]), seenNotices: ['withdrawal'] };
     expect(findNoticeOnDay(15, records)).toBeNull();
   });
@@ -100,7 +100,7 @@ describe('fewer cans, more caffeine', () => {
   const smallCans = createDailyLogs(0, [14], { caffeineMg: 80 });
   const drinkLogs = [...smallCans, ...createDailyLogs(7, [11], { caffeineMg: 160 })];
 
-  test('14 cans of 80 mg followed by 11 of 160 mg bring the tip', () => {
+  test('14 cans of 80 mg followed by 11 of 160 mg trigger the notice', () => {
     expect(findNoticeOnDay(14, { drinkLogs, seenNotices: ['withdrawal'] }).rise).toEqual({
       weekIndex: 1,
       previous: { cans: 14, caffeineMg: 1120 },
@@ -112,7 +112,7 @@ describe('fewer cans, more caffeine', () => {
     expect(findCaffeineRise(deriveOnDay(13, { drinkLogs }))).toBeNull();
   });
 
-  test('more caffeine from as many cans is no such rise', () => {
+  test('more caffeine from as many cans is not reported', () => {
     const records = { drinkLogs: [...smallCans, ...createDailyLogs(7, [14])] };
     expect(findCaffeineRise(deriveOnDay(14, records))).toBeNull();
   });

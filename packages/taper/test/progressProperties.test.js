@@ -86,7 +86,7 @@ test('the preview of an adjustment equals its result', () => {
   }, adjustmentArbitrary);
 });
 
-test('planned weeks come true when nothing more is logged', () => {
+test('planned weeks equal the derived weeks when nothing more is logged', () => {
   checkHistories((records, todayIndex) => {
     const today = getDay(todayIndex);
     const schedules = records.plan.schedules.filter(({ from }) => from <= today);

@@ -63,7 +63,7 @@ describe('previewPlan', () => {
   });
 
   test('stopping saves 357.50 on the way and 1,825 a year after', () => {
-    expect(previewPlan(PLAN)).toMatchObject({ savedOnTheWay: 357.5, savedPerYear: 1825 });
+    expect(previewPlan(PLAN)).toMatchObject({ savedDuringTaper: 357.5, savedPerYear: 1825 });
   });
 
   test('a reduce goal saves only the difference from its target', () => {

@@ -83,13 +83,13 @@ describe('the days on plan', () => {
   });
 
   test("agree with the plan preview's savings up to the finish date", () => {
-    const { savedOnTheWay, finishDate } = previewPlan(PLAN);
+    const { savedDuringTaper, finishDate } = previewPlan(PLAN);
 
-    expect(getDay(forecastTarget(deriveOnDay(0), savedOnTheWay).planDayCount)).toBe(finishDate);
+    expect(getDay(forecastTarget(deriveOnDay(0), savedDuringTaper).planDayCount)).toBe(finishDate);
   });
 
   test('continue at the target quota after the last step', () => {
-    const targetAmount = previewPlan(PLAN).savedOnTheWay + 100 * 5;
+    const targetAmount = previewPlan(PLAN).savedDuringTaper + 100 * 5;
 
     expect(forecastTarget(deriveOnDay(0), targetAmount).planDayCount).toBe(15 * 7 + 100);
   });

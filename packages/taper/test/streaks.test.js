@@ -35,7 +35,7 @@ describe('streaks', () => {
     expect(deriveOnDay(2, { drinkLogs: createDailyLogs(0, [2, 2, 2]) }).currentStreak).toBe(2);
   });
 
-  test('going over the share today ends the current streak at once', () => {
+  test('going over the share today ends the current streak immediately', () => {
     const progress = deriveOnDay(3, { drinkLogs: createDailyLogs(3, [3]) });
     expect(progress).toMatchObject({ currentStreak: 0, longestStreak: 3 });
   });
@@ -54,7 +54,7 @@ describe('streaks', () => {
     });
   });
 
-  test.each([[-1], [4], [400]])('day %d is not judged on day 3', dayIndex => {
+  test.each([[-1], [4], [400]])('day %d is not evaluated on day 3', dayIndex => {
     expect(getDaySummary(deriveOnDay(3), getDay(dayIndex))).toMatchObject({
       usage: 0,
       isKept: false,

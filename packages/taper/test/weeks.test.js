@@ -38,7 +38,7 @@ describe('weeks', () => {
     expect(deriveOnDay(14, { drinkLogs }).currentWeek).toMatchObject({ used: 0, quota: 9 });
   });
 
-  test('a plan goes on at its target', () => {
+  test('the quota stays at the target', () => {
     expect(listQuotas(deriveOnDay(28, { plan: REDUCE_PLAN }).weeks)).toEqual([14, 11, 9, 9, 9, 9]);
   });
 
@@ -86,11 +86,11 @@ describe('days outside the plan so far', () => {
     expect(getDaySummary(deriveOnDay(0, { drinkLogs: [createLog(-1)] }), getDay(0)).usage).toBe(1);
   });
 
-  test('a log dated tomorrow counts toward its week at once', () => {
+  test('a log dated tomorrow counts toward its week immediately', () => {
     expect(deriveOnDay(6, { drinkLogs: [createLog(7)] }).nextWeek.used).toBe(1);
   });
 
-  test('a log dated tomorrow is judged when its day comes', () => {
+  test('a log dated tomorrow is evaluated on that day', () => {
     const drinkLogs = createDailyLogs(4, [3]);
     const streaks = [3, 4].map(dayIndex => deriveOnDay(dayIndex, { drinkLogs }).currentStreak);
     expect(streaks).toEqual([3, 0]);

@@ -1,11 +1,11 @@
 import { findCaffeineRise } from '../caffeineRise.js';
 import { hasEnoughData } from './caffeinePeriods.js';
 import { getDayPart } from './dayParts.js';
-import { findBusiestHours } from './triggerPatterns.js';
+import { findPeakWindow } from './triggerPatterns.js';
 import { listTopTriggers } from './triggers.js';
 
 function createTriggerTopic(events, trigger) {
-  const { peakHour, isPeak } = findBusiestHours(events.filter(event => event.trigger === trigger));
+  const { peakHour, isPeak } = findPeakWindow(events.filter(event => event.trigger === trigger));
   return {
     kind: 'trigger',
     trigger,

@@ -43,13 +43,13 @@ function createHourWindow(hourCounts, fromHour) {
  * Returns `{ fromHour, toHour, peakHour, count, isPeak }` for the window of up to three hours with
  * the most events. `events` must not be empty.
  */
-export function findBusiestHours(events) {
+export function findPeakWindow(events) {
   const hourCounts = countByIndex(events, HOURS_PER_DAY, event => event.hour);
-  const [busiest] = [...hourCounts.keys()]
+  const [peakWindow] = [...hourCounts.keys()]
     .filter(hour => hourCounts[hour] > 0)
     .map(hour => createHourWindow(hourCounts, hour))
     .sort((first, second) => second.count - first.count);
-  return { ...busiest, isPeak: isPeak(busiest.count, events.length) };
+  return { ...peakWindow, isPeak: isPeak(peakWindow.count, events.length) };
 }
 
 function findPeakWeekday(events) {
@@ -58,7 +58,7 @@ function findPeakWeekday(events) {
   const weekdayIndex = counts.indexOf(count);
   if (!isPeak(count, events.length) || counts.lastIndexOf(count) !== weekdayIndex) return null;
 
-  // Events on a single date say nothing about its weekday.
+  // Events on a single date do not establish a weekday pattern.
   const days = events.map(event => event.day).filter(day => getWeekdayIndex(day) === weekdayIndex);
   return new Set(days).size > 1 ? { weekdayIndex, count } : null;
 }
@@ -69,6 +69,6 @@ function findPeakWeekday(events) {
  */
 export function findTriggerPattern(events) {
   if (events.length < MIN_PATTERN_EVENT_COUNT) return null;
-  const hours = findBusiestHours(events);
+  const hours = findPeakWindow(events);
   return { hours: hours.isPeak ? hours : null, weekday: findPeakWeekday(events) };
 }

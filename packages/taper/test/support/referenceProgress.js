@@ -46,7 +46,7 @@ function getQuotaOn(plan, earlierWeeks, day) {
   return getExactQuota(schedule, weeksOnBudget.length);
 }
 
-function judgeDays(records, today) {
+function evaluateDays(records, today) {
   const weeks = [];
   const days = [];
   const slipLogIds = new Set();
@@ -80,12 +80,12 @@ function judgeDays(records, today) {
 
 export function deriveReferenceProgress(records, today) {
   const { plan, skips } = records;
-  const { weeks, days, slipLogIds } = judgeDays(records, today);
+  const { weeks, days, slipLogIds } = evaluateDays(records, today);
   const finishedDays = days.filter(({ day }) => day < today);
   const currentDay = days.find(({ day }) => day === today);
 
-  const keptMarks = finishedDays.map(({ isKept }) => (isKept ? 'k' : ' ')).join('');
-  const runLengths = keptMarks.split(' ').map(run => run.length);
+  const keptFlags = finishedDays.map(({ isKept }) => (isKept ? 'k' : ' ')).join('');
+  const runLengths = keptFlags.split(' ').map(run => run.length);
 
   const dailyBaseline = plan.baselinePerWeek / 7;
   const skipCount = skips.filter(({ day }) => day === today).length;

@@ -20,7 +20,7 @@ export function PreviewStep({ step, answers }) {
   const { formatLongDay, formatNumber } = useFormat();
   const { formatMoney, formatWholeMoney } = useMoneyFormat(answers.currency);
 
-  const { weeks, finishDate, savedOnTheWay, savedPerYear } = previewPlan(
+  const { weeks, finishDate, savedDuringTaper, savedPerYear } = previewPlan(
     createPlan({ startDate, answers })
   );
   const target =
@@ -43,7 +43,7 @@ export function PreviewStep({ step, answers }) {
         <StepsChart steps={weeks} startCaption="Today" endCaption={`Week ${weeks.length - 1}`} />
       </Card>
       <StatTileRow>
-        <StatTile value={formatMoney(savedOnTheWay)} label="kept on the way" />
+        <StatTile value={formatMoney(savedDuringTaper)} label="kept on the way" />
         <StatTile value={formatWholeMoney(savedPerYear)} label="every year after" />
       </StatTileRow>
       <PreviewTable weeks={weeks} />

@@ -21,7 +21,7 @@ function describeHours({ fromHour, toHour }, { formatHour }) {
 }
 
 /** Returns the most frequent trigger, or null if it is tied or has nothing to be compared with. */
-function findLeadingTrigger(events) {
+function findTopTrigger(events) {
   const [first, second] = rankTriggers(events);
   return second && first.count > second.count ? first : null;
 }
@@ -36,14 +36,14 @@ export function describePattern(events, formatters) {
   }
 
   const { hours, weekday } = pattern;
-  const leader = findLeadingTrigger(events);
+  const topTrigger = findTopTrigger(events);
   const sentences = [
     hours
       ? `${formatNumber(hours.count)} of ${cravings} came then.`
       : `Your ${cravings} are spread through the day.`,
     weekday && `${formatNumber(weekday.count)} fell on a ${WEEKDAY_NAMES[weekday.weekdayIndex]}.`,
-    leader &&
-      `${TRIGGER_DETAILS[leader.trigger].label} is your top trigger, with ${formatNumber(leader.count)} in all.`,
+    topTrigger &&
+      `${TRIGGER_DETAILS[topTrigger.trigger].label} is your top trigger, with ${formatNumber(topTrigger.count)} in all.`,
     events.length < MIN_RELIABLE_EVENT_COUNT && 'With so few, take this as an early hint.',
   ];
   return {
