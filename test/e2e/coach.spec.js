@@ -60,7 +60,7 @@ test('the Coach asks again after sharing is stopped', async ({ app }) => {
   await expect(app.getControl('Agree and continue')).toBeVisible();
 });
 
-test('the chat is kept across a relaunch until it is cleared', async ({ app, page }) => {
+test('the chat survives a relaunch', async ({ app, page }) => {
   await openCoach(app);
   await app.tapButton('I want a can right now');
   await expect(app.getText(REPLY)).toBeVisible();
@@ -68,6 +68,12 @@ test('the chat is kept across a relaunch until it is cleared', async ({ app, pag
   await app.openTab('Coach');
   await expect(app.getText(REPLY)).toBeVisible();
   await expectAccessible(page);
+});
+
+test('clearing the chat removes its messages', async ({ app }) => {
+  await openCoach(app);
+  await app.tapButton('I want a can right now');
+  await expect(app.getText(REPLY)).toBeVisible();
 
   await app.tapButton('Clear chat');
   await app.tapButton('Delete messages');

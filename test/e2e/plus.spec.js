@@ -170,14 +170,16 @@ test('a subscriber is sent to the store to manage or cancel', async ({ app, page
   expect(await app.listOpenedUrls()).toEqual(['https://apps.apple.com/account/subscriptions']);
 });
 
-test('the Paywall links to the terms and the privacy policy', async ({ app, page }) => {
+test('the Paywall links to the terms', async ({ app, page }) => {
   await openPaywall(app);
 
   await app.tapButton('Terms');
   await expect(app.getControl('Cancelling and refunds', 'heading')).toBeVisible();
   await expectAccessible(page);
-  await app.tapButton('Back');
+});
 
+test('the Paywall links to the privacy policy', async ({ app }) => {
+  await openPaywall(app);
   await app.tapButton('Privacy');
   await expect(app.getControl('Privacy policy', 'heading')).toBeVisible();
 });

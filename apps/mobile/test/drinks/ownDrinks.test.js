@@ -75,12 +75,18 @@ describe('listing drinks', () => {
     expect(listOwnDrinks(getRecords())).toEqual([]);
   });
 
-  test('a removed drink is not listed, and stays stored for its logs', async () => {
+  test('a removed drink is not listed', async () => {
     await addLog(MONSTER, '09:00');
 
     await commitAction(store, removeDrink, MONSTER.id);
 
     expect(listOwnDrinks(getRecords())).toEqual([]);
+  });
+
+  test('a removed drink stays stored for its logs', async () => {
+    await addLog(MONSTER, '09:00');
+    await commitAction(store, removeDrink, MONSTER.id);
+
     expect(getRecords().drinks).toMatchObject([{ id: MONSTER.id, name: 'Original' }]);
   });
 

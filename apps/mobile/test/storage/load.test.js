@@ -14,10 +14,14 @@ import {
 
 const POINTER_KEY = 'dwindle:pointer';
 
-test('a new install loads empty records and writes nothing', async () => {
-  const storage = createMemoryStorage();
+test('a new install loads empty records', async () => {
+  expect(await readStoredRecords(createMemoryStorage())).toEqual(createEmptyRecords());
+});
 
-  expect(await readStoredRecords(storage)).toEqual(createEmptyRecords());
+test('loading a new install writes nothing', async () => {
+  const storage = createMemoryStorage();
+  await loadStore(storage);
+
   expect(storage.entries.size).toBe(0);
 });
 
