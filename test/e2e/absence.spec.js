@@ -20,7 +20,7 @@ async function openEstimate(app) {
   await app.tapButton(/^About 3 cans a day/);
 }
 
-test('answering 6 a day takes out the 252.00 that 14 silent days added', async ({ app, page }) => {
+test('an estimate of 6 a day subtracts the 252.00 of 14 unlogged days', async ({ app, page }) => {
   await returnAfterAbsence(app, 14);
   await expect(app.getControl('Welcome back', 'region')).toContainText('14 days, 7 to 20 Jan');
   await expectAccessible(page);

@@ -66,7 +66,7 @@ test('a time in the future is refused', async ({ app, page }) => {
   await expect(app.getControl('Save changes')).toBeDisabled();
 });
 
-test('a deleted log comes back with Undo', async ({ app }) => {
+test('Undo restores a deleted log', async ({ app }) => {
   await openLatestLog(app, ONE_CAN_TODAY);
   await app.tapButton('Delete log');
   await expect(app.getText('No drinks logged yet')).toBeVisible();

@@ -41,10 +41,7 @@ test.describe('the Plan screen', () => {
 });
 
 test.describe('adjusting the plan', () => {
-  test('someone back at 42 cans gets a workable plan from the offer on Today', async ({
-    app,
-    page,
-  }) => {
+  test('the offer on Today restarts the plan at the current 42 cans', async ({ app, page }) => {
     await app.launch({ sample: RELAPSE });
     await expectAccessible(page);
     await app.tapButton('Adjust my plan');
@@ -94,7 +91,7 @@ test.describe('adjusting the plan', () => {
     await expect(getWeekRow(page, 'Week 16: 3 cans')).toBeVisible();
   });
 
-  test('undo brings the old steps back', async ({ app, page }) => {
+  test('Undo restores the previous quotas', async ({ app, page }) => {
     await openEditor(app, { dayCount: 20 });
     await app.selectOption(/^Fast/);
     await app.tapButton('Save new plan');

@@ -137,7 +137,7 @@ test('a restore from Settings unlocks Plus', async ({ app }) => {
   await expectTheme(app, 'Lagoon');
 });
 
-test('a lapse reverts the theme, and subscribing again brings it back', async ({ app }) => {
+test('a lapse reverts the theme, and resubscribing restores it', async ({ app }) => {
   await openSettings(app, { subscriptionState: 'active' }, { theme: 'lagoon' });
   await expectTheme(app, 'Lagoon');
 
@@ -149,7 +149,7 @@ test('a lapse reverts the theme, and subscribing again brings it back', async ({
   await expectTheme(app, 'Lagoon');
 });
 
-test('Plus holds through an offline launch', async ({ app }) => {
+test('Plus persists through an offline launch', async ({ app }) => {
   await openSettings(app, { subscriptionState: 'active' }, { theme: 'lagoon' });
   await expectTheme(app, 'Lagoon');
 

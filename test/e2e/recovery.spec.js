@@ -21,7 +21,7 @@ test('a log that cannot be stored is reported and not counted', async ({ app }) 
   await expect(app.getControl(/^5 of 14 cans/)).toBeVisible();
 });
 
-test('a failed read opens recovery, and a retry brings the data back', async ({ app, page }) => {
+test('a failed read opens recovery, and a retry loads the data', async ({ app, page }) => {
   await app.setDevValue('storageFault', 'reads');
   await app.relaunch();
   await expect(app.getText('Your data could not be opened')).toBeVisible();

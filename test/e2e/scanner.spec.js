@@ -6,8 +6,8 @@ const RED_BULL_EAN_13 = '9002490100070';
 const MONSTER_UPC_A = '070847811169';
 const UNKNOWN_EAN_13 = '2000000000992';
 const SERVER_ONLY_EAN_13 = '2000000000015';
-// Long enough for the decoder to see the picture several times.
-const SEVERAL_READS_MS = 1500;
+// Long enough for the decoder to read several frames.
+const DECODE_DURATION_MS = 1500;
 
 async function openScanner(app, devValues) {
   await app.launch({ sample: {}, devValues });
@@ -70,7 +70,7 @@ test('a UPC-E code is expanded to 13 digits', async ({ app, camera }) => {
 test('a QR code is ignored', async ({ app, camera, page }) => {
   await camera.showCode(RED_BULL_EAN_13, 'qrcode');
   await openScanner(app);
-  await page.waitForTimeout(SEVERAL_READS_MS);
+  await page.waitForTimeout(DECODE_DURATION_MS);
   await camera.showCode(MONSTER_UPC_A, 'upca');
 
   await expect(getPortionPicker(page)).toContainText('Monster Original');
@@ -111,7 +111,7 @@ test('a can without a caffeine figure prefills its name and size', async ({ app,
   await expect(app.getControl('Caffeine', 'textbox')).toBeFocused();
 });
 
-test('a corrected figure wins at the next scan, which still opens the picker', async ({
+test('a corrected figure is used at the next scan, which still opens the picker', async ({
   app,
   camera,
 }) => {

@@ -22,10 +22,7 @@ function getQueueNotice(page) {
   return getWatch(page).getByText('1 waiting for your iPhone');
 }
 
-test('a can logged with the phone away shows on the wrist at once and lands once', async ({
-  app,
-  page,
-}) => {
+test('a can logged out of range is shown on the watch, then stored once', async ({ app, page }) => {
   await launchWithCansToday(app, 0);
   await expect(getWatch(page).getByRole('img', { name: /^0 of 14 cans/ })).toBeVisible();
   await tapOnWatch(page, 'Phone away');

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createBarcodeVideo, getCameraLaunchOptions } from './barcodeVideo.js';
 import { test as baseTest } from './fixtures.js';
 
-/** Journeys whose Chromium has a permitted camera, which films what the `camera` fixture shows it. */
+/** Journeys whose Chromium has a permitted camera, whose video the `camera` fixture sets. */
 export const test = baseTest.extend({
   permissions: ['camera'],
 

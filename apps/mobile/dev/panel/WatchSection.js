@@ -52,7 +52,7 @@ export function WatchSection({ devState, services }) {
     <PanelSection title="Stand-in watch">
       <PanelChoice
         devState={devState}
-        name="isWatchAway"
+        name="isWatchUnreachable"
         options={{ 'Phone nearby': false, 'Phone away': true }}
       />
       <WatchScreen devState={devState} services={services} />

@@ -6,7 +6,7 @@ import { EMPTY_WATCH_RECORDS, MAX_BATCH_SIZE, receiveState } from '../watch/watc
 
 /**
  * A watch and its connection. It exchanges the real JSON messages, keeps its records in the dev
- * value `watchRecords`, and is out of range while the dev value `isWatchAway` is set.
+ * value `watchRecords`, and is out of range while the dev value `isWatchUnreachable` is set.
  */
 export function createWatchStandIn(devState) {
   let phoneListener = null;
@@ -17,7 +17,7 @@ export function createWatchStandIn(devState) {
   }
 
   function sendQueue() {
-    if (devState.getValue('isWatchAway') || !phoneListener) return;
+    if (devState.getValue('isWatchUnreachable') || !phoneListener) return;
     const actions = getRecords().queue.slice(0, MAX_BATCH_SIZE);
     const json = JSON.stringify({ version: PROTOCOL_VERSION, actions });
     // The real watch sends each batch twice: as a live message and as a background transfer.
@@ -26,7 +26,7 @@ export function createWatchStandIn(devState) {
   }
 
   function deliverState() {
-    if (devState.getValue('isWatchAway') || !latestStateJson) return;
+    if (devState.getValue('isWatchUnreachable') || !latestStateJson) return;
     const previousRecords = getRecords();
     const records = receiveState(previousRecords, JSON.parse(latestStateJson));
     devState.setValue('watchRecords', records);
@@ -34,7 +34,7 @@ export function createWatchStandIn(devState) {
   }
 
   devState.subscribe(name => {
-    if (name !== 'isWatchAway') return;
+    if (name !== 'isWatchUnreachable') return;
     deliverState();
     sendQueue();
   });
@@ -51,7 +51,7 @@ export function createWatchStandIn(devState) {
         phoneListener = null;
       };
     },
-    /** A tap on the wrist at `date`: one can of `favorite`, a `craving`, or both. */
+    /** Queues an action at `date`: one can of `favorite`, a `craving`, or both. */
     enqueueAction({ favorite, craving }, date) {
       const { state, queue } = getRecords();
       if (!state?.plan) return;

@@ -1,4 +1,4 @@
-/** Returns the attributes that make an element open `url`. An inner link wins over an outer one. */
+/** Returns the attributes that make an element open `url`. An inner link overrides an outer one. */
 export function getLinkAttributes(url, onOpenUrl) {
   if (!url) return {};
   return {

@@ -7,7 +7,7 @@ import { createEmptyRecords } from '../../src/storage';
 const TODAY = '2027-01-20';
 const EARNED_AT = '2027-01-20T09:00:00.000Z';
 const WEEK_BADGE = { days: 7, earnedAt: '2027-01-13T09:00:00.000Z', earnedDay: '2027-01-13' };
-const FORTNIGHT_BADGE = { days: 14, earnedAt: EARNED_AT, earnedDay: TODAY };
+const TWO_WEEK_BADGE = { days: 14, earnedAt: EARNED_AT, earnedDay: TODAY };
 
 function createInput(records) {
   return { progress: deriveProgress(records, TODAY), earnedAt: EARNED_AT };
@@ -20,7 +20,7 @@ function awardSampleBadges(sampleOptions) {
 
 test('a new badge is stored beside the earlier ones', () => {
   expect(awardSampleBadges({ dayCount: 14, badges: [WEEK_BADGE] })).toEqual({
-    set: { badges: [WEEK_BADGE, FORTNIGHT_BADGE] },
+    set: { badges: [WEEK_BADGE, TWO_WEEK_BADGE] },
   });
 });
 
@@ -39,14 +39,14 @@ test('no badge is written into records that were deleted in the meantime', () =>
 });
 
 describe('two badges earned at once', () => {
-  const records = { badges: [WEEK_BADGE, FORTNIGHT_BADGE], seenNotices: [] };
+  const records = { badges: [WEEK_BADGE, TWO_WEEK_BADGE], seenNotices: [] };
 
   test('are celebrated with the higher one', () => {
-    expect(findUncelebratedBadge(records)).toBe(FORTNIGHT_BADGE);
+    expect(findUncelebratedBadge(records)).toBe(TWO_WEEK_BADGE);
   });
 
   test('are celebrated only once', () => {
-    const change = markBadgeCelebrated(records, FORTNIGHT_BADGE);
+    const change = markBadgeCelebrated(records, TWO_WEEK_BADGE);
     expect(findUncelebratedBadge({ ...records, ...change.set })).toBeNull();
   });
 });

@@ -45,7 +45,7 @@ test('reporting marks the reply', () => {
   });
 });
 
-test('reporting does not bring back a cleared reply', () => {
+test('reporting does not recreate a cleared reply', () => {
   expect(markReplyReported({ coachMessages: [] }, 'stored')).toBeNull();
 });
 

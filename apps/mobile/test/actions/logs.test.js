@@ -52,7 +52,7 @@ describe('editLog', () => {
     expect(getLog(change)).toEqual({ ...storedLog, trigger: 'stress' });
   });
 
-  test('does not bring back a deleted log', () => {
+  test('does not recreate a deleted log', () => {
     expect(editLog(records, { id: 'deleted', trigger: 'stress' })).toBeNull();
   });
 });

@@ -43,14 +43,14 @@ test('a bundled drink is not cached', async () => {
   expect(listCachedIds()).toEqual([]);
 });
 
-test('a newer figure from the server wins over the bundled one', async () => {
+test('a newer figure from the server overrides the bundled one', async () => {
   await cacheDrinks(store, [{ ...MONSTER, caffeineMg: 155 }]);
 
   expect(findLocalDrink(store.getState(), MONSTER.barcode).drink.caffeineMg).toBe(155);
 });
 
 test('a failed write keeps the drinks in memory', async () => {
-  storage.injectFault('cutOff');
+  storage.injectFault('rejectRemaining');
 
   await cacheDrinks(store, [createServerDrink('first')]);
 

@@ -105,7 +105,7 @@ describe('finding a barcode', () => {
     return findLocalDrink(store.getState(), barcode);
   }
 
-  test('an own entry wins over the catalog, whose barcode is not a custom one', async () => {
+  test('an own entry overrides the catalog, whose barcode is not a custom one', async () => {
     await saveOwnDrink(store, { barcode: MONSTER.barcode });
 
     expect(findDrink(MONSTER.barcode)).toMatchObject({

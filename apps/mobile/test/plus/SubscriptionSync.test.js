@@ -65,7 +65,7 @@ test('the state is read on reconnection', async () => {
   expect(getSubscriptionState(store)).toBe('active');
 });
 
-test('the last known state holds on a launch where billing rejects', async () => {
+test('the last known state is retained on a launch where billing rejects', async () => {
   (await launchApp()).unmount();
   billing.state.mockRejectedValue(new BillingError('unreachable', 'no response'));
 

@@ -61,7 +61,7 @@ describe('state', () => {
     ['none', 'without a transaction', [], []],
     ['trial', 'during the introductory offer', [TRIAL], [TRIAL]],
     ['active', 'after the first renewal', [PAID], [TRIAL, PAID]],
-    ['expired', 'when a past transaction entitles no more', [], [TRIAL]],
+    ['expired', 'when only a past transaction exists', [], [TRIAL]],
     ['none', 'for an unverified transaction', [UNVERIFIED], [UNVERIFIED]],
     ['none', 'for another product', [{ ...PAID, productId: 'other' }], []],
   ])('is %s %s', async (expected, title, entitlements, transactions) => {
@@ -99,7 +99,7 @@ describe('startTrial', () => {
     expect(storeKit.finishTransaction).toHaveBeenCalledWith(TRIAL.id);
   });
 
-  test('starts no purchase for an account that would be charged at once', async () => {
+  test('starts no purchase for an account that would be charged immediately', async () => {
     storeKit.getProduct.mockResolvedValue({ ...PRODUCT, isEligibleForIntroOffer: false });
 
     await expect(billing.startTrial()).rejects.toMatchObject({ code: 'ineligible' });

@@ -169,7 +169,7 @@ describe('startTrial', () => {
     expect(play.acknowledgePurchase).toHaveBeenCalledWith('purchase-token');
   });
 
-  test('starts no purchase for an account that would be charged at once', async () => {
+  test('starts no purchase for an account that would be charged immediately', async () => {
     play.listOffers.mockResolvedValue([BASE_PLAN]);
 
     await expect(billing.startTrial()).rejects.toMatchObject({ code: 'ineligible' });

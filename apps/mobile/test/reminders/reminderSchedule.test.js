@@ -4,12 +4,15 @@ import { createEmptyRecords } from '../../src/storage';
 
 const SETTINGS = { ...createEmptyRecords().settings, notifyCheckIn: true, notifyMilestones: true };
 const WEEK_BADGE = { days: 7, day: '2027-01-13' };
-const FORTNIGHT_BADGE = { days: 14, day: '2027-01-20' };
+const TWO_WEEK_BADGE = { days: 14, day: '2027-01-20' };
 
 let previousSchedule;
 
 /** Plans and applies a schedule at `localTime`, and returns the arguments that the notifier got. */
-async function syncAt(localTime, { planId = 'plan', nextBadge = WEEK_BADGE, ...fields } = {}) {
+async function syncScheduleAt(
+  localTime,
+  { planId = 'plan', nextBadge = WEEK_BADGE, ...fields } = {}
+) {
   const now = new Date(localTime);
   const settings = { ...SETTINGS, ...fields };
   const notifier = {
@@ -32,41 +35,41 @@ beforeEach(() => {
 
 describe('the check-in', () => {
   test('is not scheduled while it is off', async () => {
-    const { checkInTime } = await syncAt('2027-01-06T12:00', { notifyCheckIn: false });
+    const { checkInTime } = await syncScheduleAt('2027-01-06T12:00', { notifyCheckIn: false });
 
     expect(checkInTime).toBeUndefined();
   });
 
-  test('comes today when it is moved before it is due', async () => {
-    await syncAt('2027-01-06T12:00');
+  test('is delivered today when it is moved before it is due', async () => {
+    await syncScheduleAt('2027-01-06T12:00');
 
-    const result = await syncAt('2027-01-06T19:30', { checkInTime: '21:00' });
+    const result = await syncScheduleAt('2027-01-06T19:30', { checkInTime: '21:00' });
 
     expect(result).toMatchObject({ checkInTime: '21:00', skipsToday: false });
   });
 
-  test('comes today when it was switched on after the earlier time', async () => {
-    await syncAt('2027-01-06T20:30');
+  test('is delivered today when it was switched on after the earlier time', async () => {
+    await syncScheduleAt('2027-01-06T20:30');
 
-    const result = await syncAt('2027-01-06T20:31', { checkInTime: '21:00' });
+    const result = await syncScheduleAt('2027-01-06T20:31', { checkInTime: '21:00' });
 
     expect(result.skipsToday).toBe(false);
   });
 
   describe('moved later after it was delivered', () => {
     beforeEach(async () => {
-      await syncAt('2027-01-06T12:00');
-      await syncAt('2027-01-06T20:30', { checkInTime: '21:00' });
+      await syncScheduleAt('2027-01-06T12:00');
+      await syncScheduleAt('2027-01-06T20:30', { checkInTime: '21:00' });
     });
 
-    test.each(['21:00', '22:00'])('does not come again today at %s', async checkInTime => {
-      const result = await syncAt('2027-01-06T20:31', { checkInTime });
+    test.each(['21:00', '22:00'])('is not delivered again today at %s', async checkInTime => {
+      const result = await syncScheduleAt('2027-01-06T20:31', { checkInTime });
 
       expect(result).toMatchObject({ checkInTime, skipsToday: true });
     });
 
     test.each(['2027-01-06T21:30', '2027-01-07T08:00'])('is daily again at %s', async now => {
-      const result = await syncAt(now, { checkInTime: '21:00' });
+      const result = await syncScheduleAt(now, { checkInTime: '21:00' });
 
       expect(result.skipsToday).toBe(false);
     });
@@ -81,7 +84,7 @@ describe('the milestone alert', () => {
     ['08:00', 14, '2027-01-13T18:00'],
     ['15:00', 22, '2027-01-14T01:00'],
   ])('with bedtime %s and dayStartHour %d is at %s', async (bedtime, dayStartHour, expected) => {
-    const { milestoneDate } = await syncAt('2027-01-06T12:00', { bedtime, dayStartHour });
+    const { milestoneDate } = await syncScheduleAt('2027-01-06T12:00', { bedtime, dayStartHour });
 
     expect(milestoneDate).toEqual(new Date(expected));
   });
@@ -89,42 +92,46 @@ describe('the milestone alert', () => {
   test('keeps its local time across a clock change', async () => {
     const nextBadge = { days: 7, day: '2027-03-30' };
 
-    const { milestoneDate } = await syncAt('2027-03-23T12:00', { nextBadge });
+    const { milestoneDate } = await syncScheduleAt('2027-03-23T12:00', { nextBadge });
 
     expect(milestoneDate).toEqual(new Date('2027-03-30T09:00+01:00'));
   });
 
   test('is not scheduled while it is off', async () => {
-    const { milestoneDate } = await syncAt('2027-01-06T12:00', { notifyMilestones: false });
+    const { milestoneDate } = await syncScheduleAt('2027-01-06T12:00', { notifyMilestones: false });
 
     expect(milestoneDate).toBeUndefined();
   });
 
   test('is not scheduled when every badge is earned', async () => {
-    const { milestoneDate } = await syncAt('2027-01-06T12:00', { nextBadge: null });
+    const { milestoneDate } = await syncScheduleAt('2027-01-06T12:00', { nextBadge: null });
 
     expect(milestoneDate).toBeUndefined();
   });
 
   describe('once scheduled for the 7-day badge', () => {
-    beforeEach(() => syncAt('2027-01-06T12:00'));
+    beforeEach(() => syncScheduleAt('2027-01-06T12:00'));
 
     test('stays pending when the badge is earned before the waking time', async () => {
-      const { milestoneText } = await syncAt('2027-01-13T00:30', { nextBadge: FORTNIGHT_BADGE });
+      const { milestoneText } = await syncScheduleAt('2027-01-13T00:30', {
+        nextBadge: TWO_WEEK_BADGE,
+      });
 
       expect(milestoneText).toContain('The 7-day badge');
     });
 
     test('moves to the 14-day badge after its delivery', async () => {
-      const { milestoneText } = await syncAt('2027-01-13T09:00', { nextBadge: FORTNIGHT_BADGE });
+      const { milestoneText } = await syncScheduleAt('2027-01-13T09:00', {
+        nextBadge: TWO_WEEK_BADGE,
+      });
 
       expect(milestoneText).toContain('The 14-day badge');
     });
 
     test('is not repeated by a later bedtime', async () => {
-      const changes = { nextBadge: FORTNIGHT_BADGE, bedtime: '03:00' };
+      const changes = { nextBadge: TWO_WEEK_BADGE, bedtime: '03:00' };
 
-      const { milestoneDate } = await syncAt('2027-01-13T10:00', changes);
+      const { milestoneDate } = await syncScheduleAt('2027-01-13T10:00', changes);
 
       expect(milestoneDate).toEqual(new Date('2027-01-20T13:00'));
     });
@@ -132,7 +139,7 @@ describe('the milestone alert', () => {
     test('is not repeated when a back-dated slip delays the badge', async () => {
       const nextBadge = { days: 7, day: '2027-01-14' };
 
-      const { milestoneDate } = await syncAt('2027-01-13T10:00', { nextBadge });
+      const { milestoneDate } = await syncScheduleAt('2027-01-13T10:00', { nextBadge });
 
       expect(milestoneDate).toBeUndefined();
     });
@@ -140,7 +147,7 @@ describe('the milestone alert', () => {
     test('is scheduled again for a new plan', async () => {
       const changes = { planId: 'new-plan', nextBadge: { days: 7, day: '2027-01-20' } };
 
-      const { milestoneDate } = await syncAt('2027-01-13T10:00', changes);
+      const { milestoneDate } = await syncScheduleAt('2027-01-13T10:00', changes);
 
       expect(milestoneDate).toEqual(new Date('2027-01-20T09:00'));
     });

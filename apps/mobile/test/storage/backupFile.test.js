@@ -73,7 +73,7 @@ test.each([
   expect(getErrorCode(text)).toBe(expectedCode);
 });
 
-test('a backup cut anywhere after its format field is reported as truncated', () => {
+test('a backup that ends anywhere after its format field is reported as truncated', () => {
   const codes = new Set();
   for (let length = BACKUP_TEXT.indexOf(','); length < BACKUP_TEXT.length; length++) {
     codes.add(getErrorCode(BACKUP_TEXT.slice(0, length)));

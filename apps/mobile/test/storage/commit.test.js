@@ -127,7 +127,7 @@ describe('a commit', () => {
 
 describe('a failed write', () => {
   test('rejects and is rolled back in memory', async () => {
-    storage.injectFault('cutOff');
+    storage.injectFault('rejectRemaining');
 
     await expect(store.commit(logNewDrink)).rejects.toThrow('Injected');
 
@@ -146,7 +146,7 @@ describe('a failed write', () => {
   );
 
   test('whose rollback also fails is rolled back before the next write', async () => {
-    storage.injectFault('cutOff', 1);
+    storage.injectFault('rejectRemaining', 1);
     await expect(store.commit(logNewDrink)).rejects.toThrow('Injected');
     storage.clearFault();
 

@@ -56,7 +56,7 @@ test('a device value that cannot be removed is reported', async () => {
 });
 
 test('photos are kept when the records cannot be deleted', async () => {
-  storage.injectFault('cutOff');
+  storage.injectFault('rejectRemaining');
 
   await expect(deleteAllData(store, services)).rejects.toThrow('Injected');
 

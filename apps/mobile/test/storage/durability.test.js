@@ -45,9 +45,9 @@ async function replayBatch(source, actions, faultKind = null, writeIndex = 0) {
   return { storage, confirmedActions, errors, visibleRecords: store.getState().records };
 }
 
-// A cut-off between the profile and the month leaves the drink of the lost log, which is harmless.
+// An interruption between the profile and the month leaves the drink of the lost log, which is harmless.
 function toComparable(records, faultKind) {
-  return sortEvents(faultKind === 'cutOff' ? { ...records, drinks: null } : records);
+  return sortEvents(faultKind === 'rejectRemaining' ? { ...records, drinks: null } : records);
 }
 
 function listMissingDrinkIds(stored, expected) {

@@ -27,10 +27,10 @@ test('storage of an older format is migrated at load', async () => {
 });
 
 test.each([0, 1, 2, 3, 4, 5, 6])(
-  'a migration cut off at write %i is applied exactly once after a relaunch',
+  'a migration interrupted at write %i is applied exactly once after a relaunch',
   async writeIndex => {
     const storage = createFixtureStorage();
-    storage.injectFault('cutOff', writeIndex);
+    storage.injectFault('rejectRemaining', writeIndex);
     await loadStore(storage);
     storage.clearFault();
 

@@ -12,7 +12,7 @@ import {
 
 const TRUNCATED_MONTH = storageFixture[DECEMBER_KEY].slice(0, 300);
 
-test('a truncated month costs only its own events', async () => {
+test('a truncated month loses only its own events', async () => {
   const { records } = await salvageRecords(
     createFixtureStorage({ [DECEMBER_KEY]: TRUNCATED_MONTH })
   );
@@ -29,7 +29,7 @@ test('the raw text of a damaged key is preserved', async () => {
   });
 });
 
-test('an invalid log costs only that log', async () => {
+test('an invalid log is the only record dropped', async () => {
   const month = storageFixture[DECEMBER_KEY].replace('"portion":2', '"portion":"2"');
 
   const { records } = await salvageRecords(createFixtureStorage({ [DECEMBER_KEY]: month }));

@@ -3,7 +3,7 @@
  * its own, as on iOS. `injectFault(kind, writeIndex)` breaks the write at that zero-based index:
  * - 'reject': that write rejects and stores nothing
  * - 'rejectAfterStoring': that write is stored, yet rejects
- * - 'cutOff': that write and all later ones reject, as with a full disk or a killed process
+ * - 'rejectRemaining': that write and all later ones reject, as with a full disk or a killed process
  */
 export function createFaultyStorage(storage) {
   let fault = null;
@@ -11,8 +11,8 @@ export function createFaultyStorage(storage) {
 
   async function runWrite(write) {
     const writeIndex = writeCount++;
-    const isCutOff = fault?.kind === 'cutOff' && writeIndex > fault.writeIndex;
-    if (writeIndex !== fault?.writeIndex && !isCutOff) return write();
+    const isAfterFault = fault?.kind === 'rejectRemaining' && writeIndex > fault.writeIndex;
+    if (writeIndex !== fault?.writeIndex && !isAfterFault) return write();
 
     if (fault.kind === 'rejectAfterStoring') await write();
     throw new Error('Injected write failure');
@@ -41,4 +41,4 @@ export function createFaultyStorage(storage) {
   return faultyStorage;
 }
 
-export const FAULT_KINDS = ['reject', 'rejectAfterStoring', 'cutOff'];
+export const FAULT_KINDS = ['reject', 'rejectAfterStoring', 'rejectRemaining'];

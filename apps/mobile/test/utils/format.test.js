@@ -5,8 +5,8 @@ const BRITISH = { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true 
 const AMERICAN = { languageTag: 'en-US', regionCode: 'US', uses24HourClock: false };
 const GERMAN = { languageTag: 'de-DE', regionCode: 'DE', uses24HourClock: true };
 
-const british = createFormatters(BRITISH, 'GBP', TODAY);
-const american = createFormatters(AMERICAN, 'USD', TODAY);
+const britishFormatters = createFormatters(BRITISH, 'GBP', TODAY);
+const americanFormatters = createFormatters(AMERICAN, 'USD', TODAY);
 
 test.each([
   ['USD', 10, '$10.00'],
@@ -25,7 +25,7 @@ test.each([
   [1, '1 can'],
   [1.5, '1½ cans'],
 ])('a portion of %d reads "%s"', (portion, expected) => {
-  expect(british.formatPortionCans(portion)).toBe(expected);
+  expect(britishFormatters.formatPortionCans(portion)).toBe(expected);
 });
 
 test.each([
@@ -34,19 +34,21 @@ test.each([
   ['2026-06-01', '1 Jun 2026'],
   ['2028-01-06', '6 Jan 2028'],
 ])('%s reads "%s", with the year only when it is not obvious', (day, expected) => {
-  expect(british.formatDay(day)).toBe(expected);
+  expect(britishFormatters.formatDay(day)).toBe(expected);
 });
 
 test('the month comes first in the United States', () => {
-  expect(american.formatLongDay('2028-04-21')).toBe('April 21, 2028');
+  expect(americanFormatters.formatLongDay('2028-04-21')).toBe('April 21, 2028');
 });
 
 test('a range within one month names the month once', () => {
-  expect(british.formatDayRange('2027-01-14', '2027-01-20')).toBe('14 to 20 Jan');
+  expect(britishFormatters.formatDayRange('2027-01-14', '2027-01-20')).toBe('14 to 20 Jan');
 });
 
 test('a range shows the year at both ends or at neither', () => {
-  expect(british.formatDayRange('2027-01-07', '2028-02-09')).toBe('7 Jan 2027 to 9 Feb 2028');
+  expect(britishFormatters.formatDayRange('2027-01-07', '2028-02-09')).toBe(
+    '7 Jan 2027 to 9 Feb 2028'
+  );
 });
 
 test.each([
@@ -54,5 +56,5 @@ test.each([
   ['12:00', '12:00 PM'],
   ['23:05', '11:05 PM'],
 ])('%s reads "%s" on a 12-hour clock', (time, expected) => {
-  expect(american.formatTime(time)).toBe(expected);
+  expect(americanFormatters.formatTime(time)).toBe(expected);
 });

@@ -75,7 +75,7 @@ test('each action is stored once, however the batches repeat and reorder it', ()
   );
 });
 
-test('a deleted log does not come back when the watch resends it', () => {
+test('a deleted log is not recreated when the watch resends it', () => {
   const records = applyAction(receiveActions([ACTIONS.can]), deleteLog, 'can');
   expect(findLog(receiveActions([ACTIONS.can], records), 'can')).toBeUndefined();
 });

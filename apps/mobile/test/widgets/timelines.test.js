@@ -55,7 +55,7 @@ test('without records every widget holds only the set-up message', () => {
   expect(entries.map(entry => entry.props.content)).toEqual(Array(3).fill(SET_UP_CONTENT));
 });
 
-test('the day markers tell kept, above-share, slip, current and future days apart', () => {
+test('the day markers distinguish kept, above-share, slip, current and future days', () => {
   const { BudgetWidget } = createExampleTimelines({ records: createExampleRecords([2, 9, 1]) });
   const tones = BudgetWidget[0].props.content.dayMarkers.map(marker => marker.tone);
   expect(tones).toEqual(['green', 'amber', 'red', 'green', 'green', 'action', 'card']);
