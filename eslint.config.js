@@ -36,7 +36,18 @@ const FRAMEWORK_IMPORTS = {
   message: 'Packages must load in both Node and Hermes, without React or Expo.',
 };
 
-const NATIVE_MODAL_IMPORTS = { name: 'react-native', importNames: ['Alert', 'Modal'] };
+const NATIVE_MODAL_IMPORTS = {
+  name: 'react-native',
+  importNames: ['Alert', 'Modal'],
+  message: 'Use useSheets() for sheets and dialogs.',
+};
+
+const BARREL_IMPORTS = ['@expo/vector-icons', '@expo-google-fonts/figtree', 'date-fns'].map(
+  name => ({
+    name,
+    message: 'Import the submodule: Metro bundles everything that an index file exports.',
+  })
+);
 
 // These run in Node and Chromium but throw on Hermes.
 const UNSUPPORTED_INTL_MEMBERS = [
@@ -108,7 +119,7 @@ export default defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: [{ ...NATIVE_MODAL_IMPORTS, message: 'Use useSheets() for sheets and dialogs.' }],
+          paths: [NATIVE_MODAL_IMPORTS, ...BARREL_IMPORTS],
           patterns: [DEVELOPMENT_IMPORTS, ADAPTER_IMPORTS],
         },
       ],

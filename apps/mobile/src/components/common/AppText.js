@@ -1,19 +1,28 @@
 import { Text } from 'react-native';
 
-import { useTheme } from '../../context/ThemeContext';
+import { createStylesHook } from '../../context/ThemeContext';
 import { getToneColor, typography } from '../../styles';
+
+const TONES = ['ink', 'softInk', 'link', 'onAction', 'onInk', 'green', 'amber', 'red'];
 
 // Headings are already large, so they scale less than body text.
 const LARGE_VARIANTS = ['display', 'title', 'heading'];
 
-/** `variant` is a key of `typography`; `tone` is a text colour such as 'softInk' or 'red'. */
+/** `variant` is a key of `typography`; `tone` is one of `TONES`; `align` is 'center' or 'right'. */
 export function AppText({ variant = 'body', tone = 'ink', align, style, ...textProps }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Text
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
-      style={[typography[variant], { color: getToneColor(colors, tone), textAlign: align }, style]}
+      style={[styles[variant], styles[tone], styles[align], style]}
       {...textProps}
     />
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  ...typography,
+  ...Object.fromEntries(TONES.map(tone => [tone, { color: getToneColor(colors, tone) }])),
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+}));

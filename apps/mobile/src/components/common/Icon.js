@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { useTheme } from '../../context/ThemeContext';
 import { getToneColor } from '../../styles';
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({ name, size = 20, tone = 'ink', style }) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'ink', style }) {
   const { colors } = useTheme();
   return (
     <Ionicons
@@ -15,4 +16,4 @@ export function Icon({ name, size = 20, tone = 'ink', style }) {
       aria-hidden
     />
   );
-}
+});

@@ -1,19 +1,28 @@
+import { useDeferredValue } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { Column, ListCard, SectionHeader } from '../../components/common';
 import { DrinkRow } from './DrinkRow';
 
+// The rows that fit above the keyboard. New rows after these mount in a background render.
+const URGENT_ROW_COUNT = 4;
+const NO_DRINKS = [];
+
 /** A titled card of drinks, or nothing when `drinks` is empty. */
 export function DrinkSection({ title, drinks, onSelect, onEdit }) {
   // A stable callback lets the rows that a keystroke keeps skip rendering.
   const handleSelect = useLatestCallback(onSelect);
+  const mountedIds = new Set(useDeferredValue(drinks, NO_DRINKS).map(drink => drink.id));
+  const visibleDrinks = drinks.filter(
+    (drink, index) => index < URGENT_ROW_COUNT || mountedIds.has(drink.id)
+  );
 
   if (drinks.length === 0) return null;
   return (
     <Column gap="md" role="group" aria-label={title}>
       <SectionHeader title={title} linkLabel={onEdit && 'Edit drinks'} onLinkPress={onEdit} />
       <ListCard>
-        {drinks.map(drink => (
+        {visibleDrinks.map(drink => (
           <DrinkRow key={drink.id} drink={drink} onSelect={handleSelect} />
         ))}
       </ListCard>

@@ -1,5 +1,6 @@
 import { AppLogo } from '../../components/AppLogo';
 import { ListCard, ListRow, Screen, ScreenHeader } from '../../components/common';
+import { DeferredContent } from '../../components/DeferredContent';
 import { AppearanceSettings } from './AppearanceSettings';
 import { DataSettings } from './DataSettings';
 import { DaySettings } from './DaySettings';
@@ -14,19 +15,21 @@ export function SettingsScreen({ navigation }) {
       <PlanSettings />
       <DrinkSettings />
       <DaySettings />
-      <ReminderSettings />
-      <AppearanceSettings />
-      <PlusSettings />
-      <DataSettings />
-      <ListCard>
-        <ListRow
-          leading={<AppLogo size={40} />}
-          aria-label="About Dwindle"
-          title="About Dwindle"
-          subtitle="Privacy, health note and credits"
-          onPress={() => navigation.navigate('About')}
-        />
-      </ListCard>
+      <DeferredContent>
+        <ReminderSettings />
+        <AppearanceSettings />
+        <PlusSettings />
+        <DataSettings />
+        <ListCard>
+          <ListRow
+            leading={<AppLogo size={40} />}
+            aria-label="About Dwindle"
+            title="About Dwindle"
+            subtitle="Privacy, health note and credits"
+            onPress={() => navigation.navigate('About')}
+          />
+        </ListCard>
+      </DeferredContent>
     </Screen>
   );
 }

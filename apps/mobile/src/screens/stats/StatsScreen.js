@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Chip, Screen, ScreenHeader, SegmentedControl } from '../../components/common';
+import { DeferredContent } from '../../components/DeferredContent';
 import { TipCard } from '../../components/TipCard';
 import { useRecords } from '../../context/StoreContext';
 import { useFormat } from '../../hooks/useFormat';
@@ -46,9 +47,11 @@ export function StatsScreen() {
       {hasChart ? <CaffeinePeriodCard key={unit} unit={unit} /> : <NotEnoughData />}
       <ProgressTiles />
       {hasChart && !hasTrends && <NotEnoughData />}
-      <TopTriggersCard />
-      {hasTrends && <TipCard />}
-      <TotalsCard />
+      <DeferredContent>
+        <TopTriggersCard />
+        {hasTrends && <TipCard />}
+        <TotalsCard />
+      </DeferredContent>
     </Screen>
   );
 }
