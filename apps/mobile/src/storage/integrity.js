@@ -1,5 +1,6 @@
 // Rules between records, which a JSON Schema cannot state.
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 
 import { StorageError } from './errors';
 import { EVENT_COLLECTIONS } from './records';
