@@ -1,4 +1,4 @@
-import { foldText, listFoldedWords } from './text.js';
+import { listFoldedWords } from './text.js';
 
 export const ML_PER_FLUID_OUNCE = 29.5735;
 
@@ -6,11 +6,6 @@ const titleKeys = new WeakMap();
 
 export function getDrinkTitle({ brand, name }) {
   return brand ? `${brand} ${name}` : name;
-}
-
-/** Returns the folded title, which the server stores for trigram matching. */
-export function getSearchText(drink) {
-  return foldText(getDrinkTitle(drink));
 }
 
 /** Returns the folded title without spaces, so "Sugarfree" and "Sugar Free" compare equal. */

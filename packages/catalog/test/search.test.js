@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createDrinkIndex, getDrinkTitle, searchIndexes, seedDrinks } from '../src/index.js';
 import { HELD_OUT_QUERIES } from './fixtures/heldOutQueries.js';
+import { MARKET_QUERIES } from './fixtures/marketQueries.js';
 import { hasMeantCanInTopThree, QUERIES } from './fixtures/queries.js';
 
 const seedIndex = createDrinkIndex(seedDrinks);
@@ -30,6 +31,10 @@ describe('matching', () => {
     expect(getHitRate(QUERIES)).toBeGreaterThanOrEqual(0.97);
   });
 
+  test('the meant can is in the first three for 97% of the market queries', () => {
+    expect(getHitRate(MARKET_QUERIES)).toBeGreaterThanOrEqual(0.97);
+  });
+
   test('the meant can is in the first three for 90% of the held-out queries', () => {
     expect(getHitRate(HELD_OUT_QUERIES)).toBeGreaterThanOrEqual(0.9);
   });
@@ -46,6 +51,19 @@ describe('matching', () => {
     ['90162602', { barcode: '0000090162602' }],
   ])('%j finds %j first', (query, expected) => {
     expect(seedIndex.search(query)[0]).toMatchObject(expected);
+  });
+
+  test.each([
+    ['a translation', 'red bull vannmelon', 'NO', 'Red Bull Red Edition Watermelon'],
+    ['an unfinished translation', 'red bull zuckerf', 'DE', 'Red Bull Sugarfree'],
+    ['an inflected translation', 'weißes monster', 'DE', 'Monster Ultra White'],
+    ['a compound', '28 black sauerkirsche', 'DE', '28 Black Sour Cherry'],
+    ['an inflected brand', 'monsteri', 'FI', 'Monster Original'],
+    ['"k" for "c"', 'nokko cola', 'FI', 'NOCCO Focus Cola'],
+    ['the colour of the can', 'white monster', 'US', 'Monster Zero Ultra'],
+    ['a name and an unknown word', 'pipeline punch tin', 'UK', 'Monster Pipeline Punch'],
+  ])('a query with %s finds its can', (_description, query, market, expected) => {
+    expect(listTitles(query, market).slice(0, 3)).toContain(expected);
   });
 
   test('every drink is found by its own title and size', () => {
@@ -78,9 +96,12 @@ describe('matching', () => {
     expect(isApproximate).toBe(true);
   });
 
-  test.each(['', '  ', '%', 'zzzz', 'homemade mango', 'constructor'])('%j finds nothing', query => {
-    expect(seedIndex.search(query, 'UK')).toEqual([]);
-  });
+  test.each(['', '  ', '%', 'zzzz', 'homemade mango', 'homemade green tea', 'constructor'])(
+    '%j finds nothing',
+    query => {
+      expect(seedIndex.search(query, 'UK')).toEqual([]);
+    }
+  );
 
   test('any text gives at most 20 results', () => {
     const texts = fc.oneof(fc.string(), fc.string({ unit: 'binary', maxLength: 300 }));

@@ -32,7 +32,7 @@ test.each([
   ['monster 16 fl oz 160mg', ['monster']],
   ['c4 vr46', ['c4', 'vr46']],
 ])('parseQuery reduces %j to the words %j', (query, expected) => {
-  const words = parseQuery(query).tokens.filter(({ type }) => type === 'word');
+  const words = parseQuery(query).filter(({ type }) => type === 'word');
 
   expect(words.map(({ text }) => text)).toEqual(expected);
 });

@@ -1,12 +1,23 @@
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import { getTitleKey } from '../drinks.js';
 import { getContinent } from '../markets.js';
 import { listFoldedWords } from '../text.js';
+import { listAliases } from './aliases.js';
 import { STOP_WORDS } from './vocabulary.js';
 
 const MAX_JOINED_WORD_COUNT = 3;
 const MIN_PREFIX_LENGTH = 5;
+const MIN_STEM_LENGTH = 7;
+
+/**
+ * Returns the length from which a prefix of the joined `words` matches all of them. "red" does not
+ * match "redbull". One letter after a long word is an inflection: "monsteri" is not Monster Import.
+ */
+function getMinMatchLength(words) {
+  const lastWordOffset = words.slice(0, -1).join('').length;
+  return lastWordOffset + (lastWordOffset < MIN_STEM_LENGTH ? 1 : 2);
+}
 
 /**
  * Lists each word and each run of adjacent words, joined, so "redbull" matches "Red Bull".
@@ -14,25 +25,24 @@ const MIN_PREFIX_LENGTH = 5;
  */
 function listTerms(words) {
   return words.flatMap((_word, start) =>
-    words.slice(start, start + MAX_JOINED_WORD_COUNT).map((lastWord, offset) => {
+    words.slice(start, start + MAX_JOINED_WORD_COUNT).map((_lastWord, offset) => {
       const end = start + offset + 1;
-      const text = words.slice(start, end).join('');
-      return { text, start, end, lastWordOffset: text.length - lastWord.length, isPrefix: false };
+      const termWords = words.slice(start, end);
+      const minMatchLength = getMinMatchLength(termWords);
+      return { text: termWords.join(''), start, end, minMatchLength, isPrefix: false };
     })
   );
+}
+
+function createWordTerm(text, index, { isPrefix = false } = {}) {
+  return { text, start: index, end: index + 1, minMatchLength: 1, isPrefix };
 }
 
 /** MiniSearch has no fuzzy prefix search. With the first word's prefixes, "celci" finds Celsius. */
 function listPrefixTerms([firstWord = '']) {
   const terms = [];
   for (let length = MIN_PREFIX_LENGTH; length < firstWord.length; length++) {
-    terms.push({
-      text: firstWord.slice(0, length),
-      start: 0,
-      end: 1,
-      lastWordOffset: 0,
-      isPrefix: true,
-    });
+    terms.push(createWordTerm(firstWord.slice(0, length), 0, { isPrefix: true }));
   }
   return terms;
 }
@@ -46,7 +56,7 @@ function listTitleWords({ brand, name }) {
 
 /** Returns the folded terms under which `drink` is indexed. */
 export function listIndexTerms(drink) {
-  return listTerms(listTitleWords(drink)).map(({ text }) => text);
+  return [...listTerms(listTitleWords(drink)).map(({ text }) => text), ...listAliases(drink)];
 }
 
 /** Row counts measure how common a can is. They are kept in total and for each continent. */
@@ -63,11 +73,7 @@ export function createCanIndex(drinks) {
   const cans = [];
   const cansByKey = new Map();
   const brandsByKey = new Map();
-  const miniSearch = new MiniSearch({
-    fields: ['text'],
-    tokenize: text => text.split(' '),
-    processTerm: term => term,
-  });
+  const cansByTerm = new SearchableMap();
   let indexedRowCount = 0;
 
   function getOrCreateBrand(brandKey) {
@@ -80,6 +86,8 @@ export function createCanIndex(drinks) {
   function addCan(drink) {
     const brandWords = listFoldedWords(drink.brand ?? '');
     const words = listTitleWords(drink);
+    const aliases = listAliases(drink);
+    const aliasTerms = aliases.map((alias, index) => createWordTerm(alias, words.length + index));
     const brand = getOrCreateBrand(brandWords.join(''));
     const can = {
       id: cans.length,
@@ -87,12 +95,13 @@ export function createCanIndex(drinks) {
       brand,
       brandWordCount: brandWords.length,
       words,
-      terms: [...listTerms(words), ...listPrefixTerms(words)],
+      aliases,
+      terms: [...listTerms(words), ...listPrefixTerms(words), ...aliasTerms],
       drinks: [],
       rowCounts: { total: 0 },
     };
     cans.push(can);
-    miniSearch.add({ id: can.id, text: can.terms.map(({ text }) => text).join(' ') });
+    for (const { text } of can.terms) cansByTerm.fetch(text, () => []).push(can);
     return can;
   }
 
@@ -118,13 +127,21 @@ export function createCanIndex(drinks) {
     return indexedRowCount === drinks.length;
   }
 
-  /** Returns `{ can, terms }` for each can with a term that matches. `options` are MiniSearch's. */
-  function findTerms(text, options) {
+  /** Returns the entries of `cansByTerm` that match a lookup. */
+  function listMatchingEntries({ text, isPrefix, maxEditDistance = 0 }) {
+    if (isPrefix) return [...cansByTerm.atPrefix(text)];
+    const fuzzyMatches = [...cansByTerm.fuzzyGet(text, maxEditDistance)];
+    return fuzzyMatches.map(([term, [termCans]]) => [term, termCans]);
+  }
+
+  /** Returns `{ can, terms }` for each can with terms that match `lookup`. */
+  function findTerms(lookup) {
     indexRows();
-    return miniSearch.search(text, options).map(result => ({
-      can: cans[result.id],
-      terms: cans[result.id].terms.filter(term => result.terms.includes(term.text)),
-    }));
+    const entries = new Map(listMatchingEntries(lookup));
+    const matchingCans = new Set();
+    entries.forEach(termCans => termCans.forEach(can => matchingCans.add(can)));
+    const isMatch = term => lookup.text.length >= term.minMatchLength && entries.has(term.text);
+    return [...matchingCans].map(can => ({ can, terms: can.terms.filter(isMatch) }));
   }
 
   function listCans() {

@@ -37,23 +37,33 @@ export function listNewCans(drinks, listedDrinks) {
   return newDrinks;
 }
 
+function createResult(ownDrinks, rankedDrinks, penalty = 0) {
+  return {
+    ownDrinks,
+    catalogDrinks: listNewCans(rankedDrinks, ownDrinks),
+    isExact: penalty === 0,
+    isApproximate: penalty >= PENALTY.missingSize,
+  };
+}
+
 function searchByBarcode({ ownIndex, catalogIndexes }, barcode) {
   const ownDrinks = [ownIndex.findByBarcode(barcode)].filter(Boolean);
   const drinks = catalogIndexes.map(index => index.findByBarcode(barcode)).filter(Boolean);
-  return { ownDrinks, catalogDrinks: listNewCans(drinks, ownDrinks), isApproximate: false };
+  return createResult(ownDrinks, drinks);
 }
 
 /**
  * Searches several indexes as one. `ownDrinks` keep the order of `ownIndex`, and replace the same
- * cans in the ranked `catalogDrinks`. `isApproximate` is true when no can matches every token.
+ * cans in the ranked `catalogDrinks`. `isExact` is true when the drinks match every token without
+ * a typo, and `isApproximate` when no can matches every token.
  */
 export function searchIndexes({ ownIndex = EMPTY_INDEX, catalogIndexes }, query, market) {
   const barcode = normalizeBarcode(query);
   if (barcode) return searchByBarcode({ ownIndex, catalogIndexes }, barcode);
 
-  if (foldText(query) === '') return { ownDrinks: [], catalogDrinks: [], isApproximate: false };
+  if (foldText(query) === '') return createResult([], []);
 
-  const { tokens } = parseQuery(query);
+  const tokens = parseQuery(query);
   // Fuzzy lookups dominate the cost, and can't improve on a match without a penalty.
   const indexes = [ownIndex, ...catalogIndexes];
   let best = findBestMatches(indexes, tokens, { allowsTypos: false });
@@ -65,11 +75,7 @@ export function searchIndexes({ ownIndex = EMPTY_INDEX, catalogIndexes }, query,
     .slice(0, LIMITS.searchResultCount)
     .map(({ can }) => can.drinks[0]);
   const rankedDrinks = rankMatches(catalogMatchLists.flat(), getMarketOfRegion(market));
-  return {
-    ownDrinks,
-    catalogDrinks: listNewCans(rankedDrinks, ownDrinks),
-    isApproximate: best.penalty >= PENALTY.missingSize,
-  };
+  return createResult(ownDrinks, rankedDrinks, best.penalty);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { listSynonyms } from './vocabulary.js';
+import { listFuzzySynonyms, listSuffixSynonyms, listSynonyms } from './vocabulary.js';
 
 /** How well a can matches one query token. Lower is better. */
 export const QUALITY = { exact: 0, partial: 1, typo: 2, missing: 3 };
@@ -36,35 +36,45 @@ function listTranspositions(text) {
   );
 }
 
+function listFuzzyLookups(span) {
+  const maxEditDistance = getMaxEditDistance(span);
+  if (maxEditDistance === 0) return [];
+  // German, Finnish and Norwegian spell a hard "c" as "k": "nokko".
+  const spellings = [...new Set([span.text, span.text.replace(/k/g, 'c')])];
+  const synonyms = [
+    ...listFuzzySynonyms(span.text, maxEditDistance),
+    ...(span.tokenIndexes.length === 1 ? listSuffixSynonyms(span.text) : []),
+  ];
+  return [
+    ...spellings.map(text => ({ text, quality: QUALITY.typo, maxEditDistance })),
+    ...synonyms.map(text => ({ text, quality: QUALITY.typo })),
+  ];
+}
+
+/**
+ * A lookup is `{ text, quality }` and matches the term `text`. With `isPrefix` it also matches
+ * longer terms, and with `maxEditDistance` similar ones.
+ */
 function listLookups(span, allowsTypos) {
   const lookups = [
-    { text: span.text, quality: QUALITY.exact, options: { prefix: true } },
-    ...listSynonyms(span.text).map(text => ({ text, quality: QUALITY.partial, options: {} })),
+    { text: span.text, quality: QUALITY.exact, isPrefix: true },
+    ...listSynonyms(span.text).map(text => ({ text, quality: QUALITY.partial })),
   ];
   if (!allowsTypos || /\d/.test(span.text)) return lookups;
   return [
     ...lookups,
-    { text: span.text, quality: QUALITY.typo, options: { fuzzy: getMaxEditDistance(span) } },
-    ...listTranspositions(span.text).map(text => ({
-      text,
-      quality: QUALITY.typo,
-      options: { prefix: true },
-    })),
+    ...listFuzzyLookups(span),
+    ...listTranspositions(span.text).map(text => ({ text, quality: QUALITY.typo, isPrefix: true })),
   ];
 }
 
-/** Lists, for each of `tokens`, the terms that can match it. The server's SQL query uses them. */
-export function listTokenTerms(tokens, { allowsTypos }) {
+/** Lists, for each of `tokens`, the lookups that can match it. The server turns them into SQL. */
+export function listTokenLookups(tokens, { allowsTypos }) {
   const spans = listSpans(tokens);
   return tokens.map((_token, index) =>
     spans
       .filter(({ tokenIndexes }) => tokenIndexes.includes(index))
       .flatMap(span => listLookups(span, allowsTypos))
-      .map(({ text, options }) => ({
-        text,
-        isPrefix: Boolean(options.prefix),
-        isFuzzy: Boolean(options.fuzzy),
-      }))
   );
 }
 
@@ -72,12 +82,10 @@ export function listTokenTerms(tokens, { allowsTypos }) {
  * Picks the one term that a lookup accounts for. Tokens and title words pair one to one, so
  * "red bull" leaves the Edition's "Red" unmatched and "monster mon" matches only Monarch.
  */
-function selectTerm(match, terms, span, lookup) {
-  // "red" is a prefix of the joined term "redbull", but does not match the word "bull".
-  const reachedTerms = terms.filter(term => lookup.text.length > term.lastWordOffset);
+function selectTerm(match, terms, span) {
   return (
-    reachedTerms.find(term => span.tokenIndexes.includes(match.wordTokenIndexes[term.end - 1])) ??
-    reachedTerms.find(term => match.wordTokenIndexes[term.end - 1] === null)
+    terms.find(term => span.tokenIndexes.includes(match.wordTokenIndexes[term.end - 1])) ??
+    terms.find(term => match.wordTokenIndexes[term.end - 1] === null)
   );
 }
 
@@ -100,7 +108,8 @@ function getSizeQuality(token, sizeMl) {
 
 /**
  * Returns `{ can, qualities, wordTokenIndexes }` for each candidate can. `qualities` has a QUALITY
- * for each of `tokens`. `wordTokenIndexes` has, for each title word, its token's index or null.
+ * for each of `tokens`. `wordTokenIndexes` has, for each title word and then each alias, the index
+ * of its token or null.
  */
 export function matchCans(canIndex, tokens, { allowsTypos }) {
   const matchesByCan = new Map();
@@ -110,7 +119,7 @@ export function matchCans(canIndex, tokens, { allowsTypos }) {
       matchesByCan.set(can, {
         can,
         qualities: tokens.map(token => getSizeQuality(token, can.sizeMl)),
-        wordTokenIndexes: can.words.map(() => null),
+        wordTokenIndexes: Array(can.words.length + can.aliases.length).fill(null),
       });
     }
     return matchesByCan.get(can);
@@ -121,9 +130,9 @@ export function matchCans(canIndex, tokens, { allowsTypos }) {
 
   for (const span of listSpans(tokens)) {
     for (const lookup of listLookups(span, allowsTypos)) {
-      for (const { can, terms } of canIndex.findTerms(lookup.text, lookup.options)) {
+      for (const { can, terms } of canIndex.findTerms(lookup)) {
         const match = getOrCreateMatch(can);
-        const term = selectTerm(match, terms, span, lookup);
+        const term = selectTerm(match, terms, span);
         if (term) recordTerm(match, term, span, lookup);
       }
     }

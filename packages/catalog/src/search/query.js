@@ -10,8 +10,8 @@ const MAX_TOKEN_COUNT = 12;
 const UNITS = [
   { pattern: /^ml?$/, factor: 1 },
   { pattern: /^cl$/, factor: 10 },
-  { pattern: /^(l|ltr|lit(er|re)s?)$/, factor: 1000 },
-  { pattern: /^(fl?|(fl)?oz?|fluid|ounces?)$/, factor: ML_PER_FLUID_OUNCE },
+  { pattern: /^(l|ltr?|lit[a-z]*)$/, factor: 1000 },
+  { pattern: /^(fl?|(fl)?oz?|flu[a-z]*|ou[a-z]*)$/, factor: ML_PER_FLUID_OUNCE },
 ];
 
 // Names such as "C4" and "VR46" have no word boundary before their digits, so they stay whole.
@@ -61,17 +61,16 @@ function removeStopWords(tokens) {
 }
 
 /**
- * Parses a search query into `{ tokens }`.
+ * Parses a search query into an array of tokens.
  * A token is `{ type, text, sizesMl }`. Its type is 'word', 'size' ("12 oz") or 'number', which
  * may be a size ("red bull 355") or part of a name ("28 black").
  */
 export function parseQuery(query) {
-  const tokens = removeStopWords(classifyTokens(splitTokens(query))).slice(0, MAX_TOKEN_COUNT);
-  return { tokens };
+  return removeStopWords(classifyTokens(splitTokens(query))).slice(0, MAX_TOKEN_COUNT);
 }
 
 /** Returns the first size with a unit in `text`, in whole ml, or null: '8.4 fl oz' → 248. */
 export function parseSizeMl(text) {
-  const size = parseQuery(text).tokens.find(({ type }) => type === 'size');
+  const size = parseQuery(text).find(({ type }) => type === 'size');
   return size ? Math.round(size.sizesMl[0]) : null;
 }

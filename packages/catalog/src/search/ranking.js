@@ -19,6 +19,12 @@ function countMatchedWords(match) {
   return match.wordTokenIndexes.filter(index => index !== null).length;
 }
 
+// An unknown first token is probably an unknown brand, for which another brand's can is no match.
+function isIdentified(match) {
+  const isFirstTokenMatched = match.qualities[0] !== QUALITY.missing;
+  return isBrandMatched(match) || (isFirstTokenMatched && countMatchedWords(match) >= 2);
+}
+
 function getTokenPenalty(token, quality) {
   if (quality === QUALITY.typo) return PENALTY.typo;
   if (quality !== QUALITY.missing) return 0;
@@ -31,7 +37,7 @@ export function getPenalty(match, tokens) {
     (sum, token, index) => sum + getTokenPenalty(token, match.qualities[index]),
     0
   );
-  if (penalty >= PENALTY.missingWord && !isBrandMatched(match)) return Infinity;
+  if (penalty >= PENALTY.missingWord && !isIdentified(match)) return Infinity;
   if (penalty >= PENALTY.missingSize && countMatchedWords(match) === 0) return Infinity;
   return penalty;
 }

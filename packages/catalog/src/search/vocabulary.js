@@ -1,3 +1,7 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { TRANSLATIONS } from './translations.js';
+
 /** Words that don't distinguish one can from another, in a query or in a drink's name. */
 export const STOP_WORDS = new Set([
   'and',
@@ -11,9 +15,16 @@ export const STOP_WORDS = new Set([
   'flavour',
   'of',
   'the',
+  // "Can" and "energy drink" in German, Finnish and Norwegian.
+  'dose',
+  'tolkki',
+  'boks',
+  'energiajuoma',
+  'energidrikk',
 ]);
 
 const MIN_STOP_WORD_PREFIX_LENGTH = 3;
+const MIN_COMPOUND_PART_LENGTH = 5;
 
 export function isStopWordPrefix(text) {
   return (
@@ -32,28 +43,47 @@ export function isOptionalWord(word) {
 
 // Folded terms. A term of two words is written without the space.
 const SYNONYM_GROUPS = [
-  [
-    'sugarfree',
-    'zerosugar',
-    'nosugar',
-    'zero',
-    'nocalorie',
-    'diet',
-    'sf',
-    'zuckerfrei',
-    'sokeriton',
-    'sukkerfri',
-  ],
+  ['sugarfree', 'zerosugar', 'nosugar', 'zero', 'nocalorie', 'diet', 'light', 'sf'],
   [PLAIN_NAME, 'classic', 'regular', 'normal', 'plain', 'og'],
-  ['mountain', 'mtn'],
+  ['mountain', 'mtn', 'mt'],
   ['cocacola', 'coke'],
+  ['redbull', 'rb'],
+  ['7eleven', '711'],
   ['5', 'five'],
+  ['hour', 'hr'],
 ];
 
-const SYNONYMS_BY_TERM = new Map(
-  SYNONYM_GROUPS.flatMap(group => group.map(term => [term, group.filter(other => other !== term)]))
-);
+function getSynonymGroup(term) {
+  return SYNONYM_GROUPS.find(group => group.includes(term)) ?? [term];
+}
 
+const SYNONYMS_BY_TERM = SearchableMap.from([
+  ...SYNONYM_GROUPS.flatMap(group =>
+    group.map(term => [term, group.filter(other => other !== term)])
+  ),
+  ...Object.entries(TRANSLATIONS).flatMap(([englishTerm, translations]) =>
+    translations.map(translation => [translation, getSynonymGroup(englishTerm)])
+  ),
+]);
+
+/** Lists the synonyms and English translations of the folded `term`. */
 export function listSynonyms(term) {
   return SYNONYMS_BY_TERM.get(term) ?? [];
+}
+
+/** Lists the synonyms of the last part of the compound `text`: "sauerkirsche" is a cherry. */
+export function listSuffixSynonyms(text) {
+  const suffixCount = text.length - MIN_COMPOUND_PART_LENGTH;
+  return Array.from({ length: suffixCount }, (_value, index) => text.slice(index + 1)).flatMap(
+    listSynonyms
+  );
+}
+
+/** Like `listSynonyms`, for a `text` that is unfinished, misspelled or inflected. */
+export function listFuzzySynonyms(text, maxEditDistance) {
+  const similarTerms = [
+    ...SYNONYMS_BY_TERM.atPrefix(text).keys(),
+    ...SYNONYMS_BY_TERM.fuzzyGet(text, maxEditDistance).keys(),
+  ];
+  return [...new Set(similarTerms.flatMap(listSynonyms))];
 }

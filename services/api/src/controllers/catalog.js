@@ -1,33 +1,16 @@
-import {
-  createDrinkIndex,
-  getMarketOfRegion,
-  normalizeBarcode,
-  parseQuery,
-  searchIndexes,
-} from '@dwindle/catalog';
-import { findCandidateLists } from '../db/candidates.js';
+import { getMarketOfRegion, normalizeBarcode } from '@dwindle/catalog';
+import { searchByText } from '../db/search.js';
 import { HttpError } from '../errors.js';
 
 const CACHE_CONTROL = 'public, max-age=3600';
 
 async function findDrinks({ database, barcodeLoader }, query, market) {
   const barcode = normalizeBarcode(query);
-  if (barcode) {
-    const drink = await barcodeLoader.load(barcode);
-    return drink ? [drink] : [];
+  if (!barcode) {
+    return searchByText(database, query, market);
   }
-  const { tokens } = parseQuery(query);
-  if (tokens.length === 0) {
-    return [];
-  }
-  let result;
-  for await (const candidates of findCandidateLists(database, tokens, market)) {
-    result = searchIndexes({ catalogIndexes: [createDrinkIndex(candidates)] }, query, market);
-    if (result.catalogDrinks.length > 0 && !result.isApproximate) {
-      break;
-    }
-  }
-  return result.catalogDrinks;
+  const drink = await barcodeLoader.load(barcode);
+  return drink ? [drink] : [];
 }
 
 export async function searchDrinks(request, reply) {

@@ -1,4 +1,4 @@
-import { listNearbyMarkets, listTokenTerms } from '@dwindle/catalog';
+import { listNearbyMarkets, listTokenLookups } from '@dwindle/catalog';
 import { runQuery } from './connection.js';
 import { DRINK_COLUMNS } from './drinks.js';
 import { createTsquery } from './lexemes.js';
@@ -46,17 +46,8 @@ const SIMILAR_WORDS_SQL = `
     limit :wordCount
   ) as similar_words`;
 
-function createTokenQueries(tokens, termLists) {
-  // A size that no can has gives an empty query.
-  return tokens.map((token, index) => createTsquery(token, termLists[index])).filter(Boolean);
-}
-
-function createConjunction(tokenQueries) {
-  return tokenQueries.map(query => `(${query})`).join(' & ');
-}
-
 /** Selects the best rows for each tsquery in `filters`, preferring rows that match several. */
-async function selectCandidates(database, filters, market) {
+export async function selectCandidates(database, filters, market) {
   const { rows } = await runQuery(
     database.raw(CANDIDATES_SQL, {
       filters,
@@ -69,36 +60,27 @@ async function selectCandidates(database, filters, market) {
   return rows;
 }
 
-/** Replaces each fuzzy term with the indexed words that have the most trigrams in common with it. */
-async function expandFuzzyTerms(database, termLists) {
-  const fuzzyTerms = termLists.flat().filter(term => term.isFuzzy);
-  const typos = [...new Set(fuzzyTerms.map(term => term.text))];
+/** Replaces each fuzzy lookup with the indexed words that share the most trigrams with it. */
+async function expandFuzzyLookups(database, lookupLists) {
+  const fuzzyLookups = lookupLists.flat().filter(lookup => lookup.maxEditDistance);
+  if (fuzzyLookups.length === 0) {
+    return lookupLists;
+  }
+  const typos = [...new Set(fuzzyLookups.map(lookup => lookup.text))];
   const { rows } = await runQuery(
     database.raw(SIMILAR_WORDS_SQL, { typos, wordCount: SIMILAR_WORD_COUNT })
   );
 
-  function listSimilarTerms({ text }) {
-    return rows.filter(row => row.typo === text).map(row => ({ text: row.word, isPrefix: false }));
+  function listCorrections({ text }) {
+    return rows.filter(row => row.typo === text).map(row => ({ text: row.word }));
   }
-  return termLists.map(terms =>
-    terms.flatMap(term => (term.isFuzzy ? listSimilarTerms(term) : term))
+  return lookupLists.map(lookups =>
+    lookups.flatMap(lookup => (lookup.maxEditDistance ? listCorrections(lookup) : lookup))
   );
 }
 
-/**
- * Yields candidate lists, each broader and costlier than the one before: drinks that match every
- * token as typed, then every token with typos corrected, then any token.
- */
-export async function* findCandidateLists(database, tokens, market) {
-  const exactTerms = listTokenTerms(tokens, { allowsTypos: false });
-  const exactQueries = createTokenQueries(tokens, exactTerms);
-  yield selectCandidates(database, [createConjunction(exactQueries)], market);
-
-  const fuzzyTerms = listTokenTerms(tokens, { allowsTypos: true });
-  const fuzzyQueries = createTokenQueries(tokens, await expandFuzzyTerms(database, fuzzyTerms));
-  yield selectCandidates(database, [createConjunction(fuzzyQueries)], market);
-
-  if (fuzzyQueries.length > 0) {
-    yield selectCandidates(database, fuzzyQueries, market);
-  }
+/** Returns a tsquery for each of `tokens`, except for a size that no can has. */
+export async function createTokenQueries(database, tokens, { allowsTypos }) {
+  const lookupLists = await expandFuzzyLookups(database, listTokenLookups(tokens, { allowsTypos }));
+  return tokens.map((token, index) => createTsquery(token, lookupLists[index])).filter(Boolean);
 }

@@ -1,4 +1,4 @@
-import { foldText, getSearchText } from '@dwindle/catalog';
+import { getDrinkTitle, listFoldedWords } from '@dwindle/catalog';
 import DataLoader from 'dataloader';
 import { runQuery } from './connection.js';
 import { createTsvector } from './lexemes.js';
@@ -25,8 +25,8 @@ function createRow(drink, source) {
 /** Adds the words that a typo can be corrected to: each title word, and each brand, joined. */
 async function insertSearchWords(transaction, drinks) {
   const words = drinks.flatMap(drink => [
-    ...getSearchText(drink).split(' '),
-    foldText(drink.brand).replaceAll(' ', ''),
+    ...listFoldedWords(getDrinkTitle(drink)),
+    listFoldedWords(drink.brand).join(''),
   ]);
   await transaction.raw(
     'insert into search_words select unnest(?::text[]) on conflict do nothing',

@@ -25,15 +25,20 @@ export function createTsvector(drink) {
   return [...listIndexTerms(drink), getSizeTerm(drink.sizeMl)].map(quoteLexeme).join(' ');
 }
 
-/** Returns a tsquery literal that matches any of `terms`, or any size that `token` may mean. */
-export function createTsquery(token, terms) {
-  const sizeTerms = token.sizesMl
+/** Returns a tsquery literal that matches any of `lookups`, or any size that `token` may mean. */
+export function createTsquery(token, lookups) {
+  const sizeLookups = token.sizesMl
     .flatMap(listSimilarSizes)
-    .map(sizeMl => ({ text: getSizeTerm(sizeMl), isPrefix: false }));
+    .map(sizeMl => ({ text: getSizeTerm(sizeMl) }));
   if (token.type === 'number') {
-    sizeTerms.push({ text: getSizeTerm(token.text), isPrefix: true });
+    sizeLookups.push({ text: getSizeTerm(token.text), isPrefix: true });
   }
-  return [...terms, ...sizeTerms]
+  return [...lookups, ...sizeLookups]
     .map(({ text, isPrefix }) => quoteLexeme(text) + (isPrefix ? ':*' : ''))
     .join(' | ');
+}
+
+/** Returns a tsquery literal that matches all of `tsqueries`. */
+export function createConjunction(tsqueries) {
+  return tsqueries.map(tsquery => `(${tsquery})`).join(' & ');
 }
