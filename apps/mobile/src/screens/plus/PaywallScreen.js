@@ -11,7 +11,7 @@ import { PaywallFooter } from './PaywallFooter';
 import { PaywallHero } from './PaywallHero';
 
 // Below this window height, divided by the font scale, a fixed footer would cover the benefits.
-const MIN_HEIGHT_FOR_FIXED_FOOTER = 600;
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 560;
 
 /** Closes the screen when Plus starts, whether by a purchase, a restore or a late approval. */
 function useCloseOnUnlock(isEnabled) {

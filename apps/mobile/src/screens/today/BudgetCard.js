@@ -10,8 +10,6 @@ import { BudgetRing } from './BudgetRing';
 import { describeBudget } from './describeBudget';
 import { WeekDays } from './WeekDays';
 
-const MAX_LARGE_VALUE_LENGTH = 4;
-
 export function BudgetCard() {
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -26,17 +24,12 @@ export function BudgetCard() {
         onPress={() => navigation.navigate('Plan')}
         style={styles.summary}
       >
-        <BudgetRing fraction={budget.ringFraction} color={colors[budget.ringTone]?.fill}>
-          <AppText
-            variant={ringValue.length > MAX_LARGE_VALUE_LENGTH ? 'title' : 'display'}
-            maxFontSizeMultiplier={1}
-          >
-            {ringValue}
-          </AppText>
-          <AppText variant="small" tone="softInk" maxFontSizeMultiplier={1.1}>
-            {ringCaption}
-          </AppText>
-        </BudgetRing>
+        <BudgetRing
+          fraction={budget.ringFraction}
+          color={colors[budget.ringTone]?.fill}
+          value={ringValue}
+          caption={ringCaption}
+        />
         <Column fill gap="xs" align="flex-start">
           <StatusPill {...status} />
           <AppText variant="heading">{headline}</AppText>

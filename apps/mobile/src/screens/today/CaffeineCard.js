@@ -6,11 +6,13 @@ import { useRecords } from '../../context/StoreContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { LIMIT_LEVEL_LABELS } from '../../utils/limitLevels';
 
 export function CaffeineCard() {
   const { colors } = useTheme();
   const { formatMg } = useFormat();
+  const { isNarrow } = useSizeClass();
   const drinkLogs = useRecords('drinkLogs');
   const progress = useProgress();
   const { dailyLimitMg } = progress.plan;
@@ -22,7 +24,8 @@ export function CaffeineCard() {
       <Row>
         <Column fill>
           <AppText variant="subheading">
-            {formatMg(caffeineMg)}{' '}
+            {formatMg(caffeineMg)}
+            {isNarrow ? '\n' : ' '}
             <AppText variant="small" tone="softInk">
               of {formatMg(dailyLimitMg)} today
             </AppText>

@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '../../components/common';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { useSkip } from '../../hooks/useSkip';
 
 export function TodayActions() {
   const navigation = useNavigation();
   const recordSkip = useSkip();
+  const { isNarrow } = useSizeClass();
+  const pairStyle = isNarrow ? styles.contentWidth : styles.fill;
 
   return (
     <>
@@ -15,7 +18,7 @@ export function TodayActions() {
           label="Log drink"
           icon="add"
           onPress={() => navigation.navigate('LogDrink')}
-          style={styles.wide}
+          style={styles.fill}
         />
         <Button
           aria-label="Scan a barcode"
@@ -23,20 +26,20 @@ export function TodayActions() {
           onPress={() => navigation.navigate('Scanner')}
         />
       </Row>
-      <Row align="stretch" wrap>
+      <Row align="stretch" wrap={isNarrow}>
         <Button
           label="Craving"
           icon="leaf-outline"
           variant="inverse"
           onPress={() => navigation.navigate('CravingReset')}
-          style={styles.half}
+          style={pairStyle}
         />
         <Button
           label="Skipped one"
           icon="hand-left-outline"
           variant="secondary"
           onPress={recordSkip}
-          style={styles.half}
+          style={pairStyle}
         />
       </Row>
     </>
@@ -44,6 +47,6 @@ export function TodayActions() {
 }
 
 const styles = StyleSheet.create({
-  wide: { flex: 1 },
-  half: { flexGrow: 1, minWidth: '45%' },
+  fill: { flex: 1 },
+  contentWidth: { flexGrow: 1, minWidth: '45%' },
 });

@@ -3,11 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { Chip, IconButton, ScreenHeader } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
+import { useSizeClass } from '../../hooks/useSizeClass';
 
 export function TodayHeader() {
   const navigation = useNavigation();
   const { currentWeek, currentStreak, dayOfWeek } = useProgress();
-  const { formatCount } = useFormat();
+  const { formatCount, formatNumber } = useFormat();
+  const { isNarrow } = useSizeClass();
   const streak = formatCount(currentStreak, 'day');
 
   return (
@@ -15,7 +17,7 @@ export function TodayHeader() {
       <Chip
         icon="flame"
         iconTone="link"
-        label={streak}
+        label={isNarrow ? formatNumber(currentStreak) : streak}
         aria-label={`Streak: ${streak}. Share`}
         onPress={() => navigation.navigate('ShareCard')}
       />

@@ -1,4 +1,5 @@
 import { Screen } from '../../components/common';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { BudgetCard } from './BudgetCard';
 import { CaffeineCard } from './CaffeineCard';
 import { FavoriteChips } from './FavoriteChips';
@@ -7,14 +8,18 @@ import { TodayActions } from './TodayActions';
 import { TodayHeader } from './TodayHeader';
 import { TodayLogs } from './TodayLogs';
 
+/** In a short window the caffeine card follows the buttons, to keep those in view. */
 export function TodayScreen() {
+  const { isShort } = useSizeClass();
+
   return (
     <Screen isTab header={<TodayHeader />}>
       <TodayNotice isAboveBudget />
       <BudgetCard />
-      <CaffeineCard />
+      {!isShort && <CaffeineCard />}
       <FavoriteChips />
       <TodayActions />
+      {isShort && <CaffeineCard />}
       <TodayNotice />
       <TodayLogs />
     </Screen>
