@@ -4,9 +4,9 @@ import { TRIGGER_DETAILS } from '../utils/triggers';
 import { Chip, Row } from './common';
 
 /** Selects one trigger. Pressing the selected chip calls `onChange(null)`. */
-export function TriggerChips({ value, onChange }) {
+export function TriggerChips({ value, onChange, justify }) {
   return (
-    <Row wrap role="radiogroup" aria-label="Trigger">
+    <Row wrap justify={justify} role="radiogroup" aria-label="Trigger">
       {TRIGGERS.map(trigger => (
         <Chip
           key={trigger}

@@ -8,6 +8,7 @@ import { Button, Divider } from '../../components/common';
 import { DrinkChip } from '../../components/DrinkChip';
 import { SlipSheet } from '../../components/logging/SlipSheet';
 import { useRecords } from '../../context/StoreContext';
+import { ThemeProvider } from '../../context/ThemeContext';
 import { useCurrentMoment } from '../../hooks/useCurrentMoment';
 import { useFavoriteDrinks, useStoredDrink } from '../../hooks/useDrinks';
 import { useUsageCommit } from '../../hooks/useUsageCommit';
@@ -63,28 +64,30 @@ export function CravingSlipSheet({ craving, onClose }) {
   }
 
   return (
-    <SlipSheet
-      log={createDrinkLog(plan, { id: logId, drink, moment: previewMoment })}
-      drink={drink}
-      secondaryButton={
-        <Button
-          label="I haven’t had one: breathe again"
-          variant="plain"
-          onPress={() => onClose('restart')}
-        />
-      }
-      onSave={saveSlip}
-      onClose={isSaved => onClose(isSaved ? 'logged' : undefined)}
-    >
-      {otherFavorites.length > 0 && (
-        <DrinkChips
-          drinks={[usualDrink, ...otherFavorites]}
-          selectedDrink={drink}
-          onSelect={setDrink}
-        />
-      )}
-      <Divider />
-    </SlipSheet>
+    <ThemeProvider appearance="dark">
+      <SlipSheet
+        log={createDrinkLog(plan, { id: logId, drink, moment: previewMoment })}
+        drink={drink}
+        secondaryButton={
+          <Button
+            label="I haven’t had one: breathe again"
+            variant="plain"
+            onPress={() => onClose('restart')}
+          />
+        }
+        onSave={saveSlip}
+        onClose={isSaved => onClose(isSaved ? 'logged' : undefined)}
+      >
+        {otherFavorites.length > 0 && (
+          <DrinkChips
+            drinks={[usualDrink, ...otherFavorites]}
+            selectedDrink={drink}
+            onSelect={setDrink}
+          />
+        )}
+        <Divider />
+      </SlipSheet>
+    </ThemeProvider>
   );
 }
 

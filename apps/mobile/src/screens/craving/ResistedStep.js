@@ -53,7 +53,7 @@ export function ResistedStep({ craving, onClose }) {
           That is saved. What set it off?
         </AppText>
       </Column>
-      <TriggerChips value={craving.trigger} onChange={selectTrigger} />
+      <TriggerChips justify="center" value={craving.trigger} onChange={selectTrigger} />
       <SkipOffer skipId={craving.id} />
     </ResetFrame>
   );

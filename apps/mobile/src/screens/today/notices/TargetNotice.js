@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../../components/common';
 import { useSheets } from '../../../context/SheetContext';
+import { ThemeProvider } from '../../../context/ThemeContext';
 import { NoticeCard } from './NoticeCard';
 import { TargetSheet } from './TargetSheet';
 
@@ -15,15 +16,18 @@ export function TargetNotice({ onDismiss }) {
     await onDismiss();
   }
 
+  // The gradient is light in both appearances, so its controls use the light palette.
   return (
-    <NoticeCard
-      isHighlighted
-      icon="trophy"
-      title="You reached your goal"
-      message="That was your last step down. Your plan stays here from now on."
-      onDismiss={onDismiss}
-    >
-      <Button label="See how far you came" variant="secondary" onPress={showCelebration} />
-    </NoticeCard>
+    <ThemeProvider appearance="light">
+      <NoticeCard
+        isHighlighted
+        icon="trophy"
+        title="You reached your goal"
+        message="That was your last step down. Your plan stays here from now on."
+        onDismiss={onDismiss}
+      >
+        <Button label="See how far you came" variant="secondary" onPress={showCelebration} />
+      </NoticeCard>
+    </ThemeProvider>
   );
 }

@@ -1,9 +1,18 @@
 import { getFinishWeek } from '@dwindle/taper';
+import { StyleSheet } from 'react-native';
 
 import { Celebration } from '../../../components/Celebration';
-import { Button, IconCircle, Sheet, StatTile, StatTileRow } from '../../../components/common';
+import {
+  ActionGradient,
+  Button,
+  Icon,
+  Sheet,
+  StatTile,
+  StatTileRow,
+} from '../../../components/common';
 import { useFormat } from '../../../hooks/useFormat';
 import { useProgress } from '../../../hooks/useProgress';
+import { corners } from '../../../styles';
 
 const TITLE = 'You did it';
 
@@ -34,7 +43,9 @@ export function TargetSheet({ onClose }) {
       }
     >
       <Celebration title={TITLE} message={`From ${start} a week to ${target} in ${duration}.`}>
-        <IconCircle icon="trophy" tone="amber" size={112} />
+        <ActionGradient style={styles.disc}>
+          <Icon name="trophy" tone="onAction" size={56} />
+        </ActionGradient>
       </Celebration>
       {cansAvoided > 0 && (
         <StatTileRow>
@@ -45,3 +56,13 @@ export function TargetSheet({ onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  disc: {
+    ...corners.round,
+    width: 112,
+    height: 112,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
