@@ -8,6 +8,7 @@ import { ActionGradient, AppText, Column, Row } from './common';
 const MAX_BAR_COUNT = 40;
 const MAX_LABELLED_BAR_COUNT = 8;
 const LEADING_LABEL_COUNT = 4;
+const MAX_SHORT_LABEL_LENGTH = 2;
 const MIN_BAR_HEIGHT = 4;
 
 /** Returns at most `MAX_BAR_COUNT` evenly spaced steps, including the first and the last. */
@@ -17,12 +18,23 @@ function sampleSteps(steps) {
   return Array.from({ length: MAX_BAR_COUNT }, (_, index) => steps[Math.round(index * stride)]);
 }
 
+function hasShortLabel(bar) {
+  return String(bar.quota).length <= MAX_SHORT_LABEL_LENGTH;
+}
+
 /** Returns how many bars, counted from the first, are wide enough to show their quota. */
 function countLeadingLabels(bars) {
   if (bars.length <= MAX_LABELLED_BAR_COUNT) return bars.length;
   if (bars.some(bar => bar.isLabelled)) return 0;
-  const areShort = bars.slice(0, LEADING_LABEL_COUNT).every(bar => String(bar.quota).length <= 2);
+  const areShort = bars.slice(0, LEADING_LABEL_COUNT).every(hasShortLabel);
   return areShort && bars.length <= 2 * MAX_LABELLED_BAR_COUNT ? LEADING_LABEL_COUNT : 1;
+}
+
+/** A long label over a narrow first or last bar is aligned to the chart's edge, to stay inside it. */
+function getLabelAlignment(bars, index) {
+  if (bars.length <= MAX_LABELLED_BAR_COUNT || hasShortLabel(bars[index])) return 'center';
+  if (index === 0) return 'start';
+  return index === bars.length - 1 ? 'end' : 'center';
 }
 
 function Bar({ step, height }) {
@@ -51,7 +63,11 @@ export function StepsChart({ steps, height = 112, maxQuota, startCaption, endCap
         {bars.map((step, index) => (
           <Column key={index} fill align="center" gap="xs">
             {(step.isLabelled || index < leadingLabelCount || index === bars.length - 1) && (
-              <AppText variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.value}>
+              <AppText
+                variant="captionStrong"
+                maxFontSizeMultiplier={1.2}
+                style={[styles.value, styles[getLabelAlignment(bars, index)]]}
+              >
                 {formatNumber(step.quota)}
               </AppText>
             )}
@@ -87,6 +103,9 @@ const useStyles = createStylesHook(colors => ({
   muted: { backgroundColor: colors.link, opacity: 0.18 },
   zero: { backgroundColor: colors.green.fill },
   // Wider than a narrow bar, so that the number stays on one line.
-  value: { width: 44, maxWidth: 44, textAlign: 'center' },
+  value: { width: 44, maxWidth: 44 },
+  start: { alignSelf: 'flex-start', textAlign: 'left' },
+  center: { textAlign: 'center' },
+  end: { alignSelf: 'flex-end', textAlign: 'right' },
   caption: { flex: 1, textAlign: 'center' },
 }));

@@ -10,8 +10,10 @@ import { IconCircle } from './IconCircle';
 export function EmptyState({ icon, illustration, title, message, children }) {
   return (
     <Card gap="lg" style={styles.card}>
-      <Column gap="sm" align="center">
-        {illustration ?? <IconCircle icon={icon} tone="link" size={64} />}
+      <Column gap="sm">
+        <Column align="center">
+          {illustration ?? <IconCircle icon={icon} tone="link" size={64} />}
+        </Column>
         <AppText variant="subheading" align="center" role="heading" aria-level={2}>
           {title}
         </AppText>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
@@ -8,12 +8,21 @@ import { IconCircle } from './IconCircle';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
+// Above this font scale the text needs the width of the decorative icon.
+const MAX_FONT_SCALE_WITH_ICON = 1.35;
+
+function RowIcon({ icon, tone }) {
+  const { fontScale } = useWindowDimensions();
+  return fontScale > MAX_FONT_SCALE_WITH_ICON ? null : <IconCircle icon={icon} tone={tone} />;
+}
+
 /**
  * A row of a `ListCard`. With `onPress` it is a button with a chevron. `trailing` replaces the
  * chevron and sits outside the button, so it can be a control of its own.
  */
 export function ListRow({
   title,
+  maxTitleLineCount,
   subtitle,
   value,
   icon,
@@ -28,9 +37,9 @@ export function ListRow({
   return (
     <Row>
       <Container onPress={onPress} style={styles.content} accessible {...accessibilityProps}>
-        {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+        {icon ? <RowIcon icon={icon} tone={tone} /> : leading}
         <Column fill>
-          <AppText variant="bodyStrong" tone={tone}>
+          <AppText variant="bodyStrong" tone={tone} numberOfLines={maxTitleLineCount}>
             {title}
           </AppText>
           {subtitle ? (

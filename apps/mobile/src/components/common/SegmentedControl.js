@@ -22,7 +22,12 @@ export function SegmentedControl({ label, options, value, onChange }) {
             style={styles.segment}
           >
             {isSelected && <ActionGradient />}
-            <AppText variant="bodyStrong" tone={isSelected ? 'onAction' : 'ink'} align="center">
+            <AppText
+              variant="bodyStrong"
+              tone={isSelected ? 'onAction' : 'ink'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </AppText>
           </Touchable>

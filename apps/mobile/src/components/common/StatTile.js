@@ -1,15 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Row } from './Row';
 
-/** Lays out `StatTile`s side by side, and wraps them when their values do not fit. */
+/** Lays out `StatTile`s in equal columns, and wraps them when their values do not fit. */
 export function StatTileRow({ children }) {
+  const tiles = Children.toArray(children);
+  // Just under an equal share, so that rounding cannot cause a wrap.
+  const minWidth = `${99.9 / tiles.length}%`;
+
   return (
-    <Row gap="md" align="stretch" wrap>
-      {children}
+    <Row gap="none" align="stretch" wrap style={styles.row}>
+      {tiles.map(tile => (
+        <View key={tile.key} style={[styles.cell, { minWidth }]}>
+          {tile}
+        </View>
+      ))}
     </Row>
   );
 }
@@ -26,5 +35,7 @@ export function StatTile({ value, label }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '28%', maxWidth: '100%', gap: 0, paddingVertical: spacing.md },
+  row: { margin: -spacing.md / 2 },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: spacing.md / 2 },
+  tile: { flexGrow: 1, gap: 0, paddingVertical: spacing.md, paddingRight: spacing.xs },
 });

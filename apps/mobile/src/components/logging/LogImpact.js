@@ -1,11 +1,12 @@
 import { getDaySummary, getLimitLevel, getWeekOf, isOverQuota } from '@dwindle/taper';
 
 import { useFormat } from '../../hooks/useFormat';
+import { LIMIT_LEVEL_LABELS } from '../../utils/limitLevels';
 import { BedtimeNote } from '../BedtimeNote';
 import { AppText, Column, Row } from '../common';
 import { useLogPreview } from './useLogPreview';
 
-function Total({ label, value, limit, warning }) {
+function Total({ label, value, limit, warning, warningTone }) {
   return (
     <Column fill accessible>
       <AppText variant="caption" tone="softInk">
@@ -18,7 +19,7 @@ function Total({ label, value, limit, warning }) {
         </AppText>
       </AppText>
       {warning && (
-        <AppText variant="captionStrong" tone="red">
+        <AppText variant="captionStrong" tone={warningTone}>
           {warning}
         </AppText>
       )}
@@ -41,13 +42,15 @@ export function LogImpact({ log }) {
           label={formatRelativeDay(log.day)}
           value={formatMg(caffeineMg)}
           limit={formatNumber(dailyLimitMg)}
-          warning={getLimitLevel(caffeineMg, dailyLimitMg) === 'red' && 'Over your limit'}
+          warning={getLimitLevel(caffeineMg, dailyLimitMg) === 'red' && LIMIT_LEVEL_LABELS.red}
+          warningTone="red"
         />
         <Total
           label={week === progress.currentWeek ? 'This week' : `Week ${week.index}`}
           value={formatNumber(week.used)}
           limit={formatCans(week.quota)}
           warning={isOverQuota(week) && 'Over budget'}
+          warningTone="amber"
         />
       </Row>
       {log.day === progress.today && <BedtimeNote drinkLogs={drinkLogs} />}

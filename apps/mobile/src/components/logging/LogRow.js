@@ -21,6 +21,7 @@ export const LogRow = memo(function LogRow({ log, isSlip }) {
     <ListRow
       leading={<CanIcon drink={drink} />}
       title={getDrinkTitle(drink)}
+      maxTitleLineCount={2}
       subtitle={lines.filter(Boolean).join('\n')}
       onPress={() => openLogEditor(log)}
     />

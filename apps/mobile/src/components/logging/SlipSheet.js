@@ -44,6 +44,7 @@ export function SlipSheet({ log, drink, secondaryButton, onSave, onClose, childr
         <ListRow
           leading={<CanIcon drink={drink} />}
           title={getDrinkTitle(drink)}
+          maxTitleLineCount={2}
           subtitle={`${formatPortionCans(log.portion)} · makes ${total}`}
         />
       </ListCard>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, ListCard, Row, TextLink } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
-import { sizes } from '../../styles';
+import { sizes, spacing } from '../../styles';
 
 const COLLAPSED_WEEK_COUNT = 5;
 
@@ -45,6 +45,6 @@ export function PreviewTable({ weeks }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget },
+  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   date: { flex: 1 },
 });

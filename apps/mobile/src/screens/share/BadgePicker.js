@@ -1,4 +1,5 @@
 import { BADGE_DAYS, getNextBadge } from '@dwindle/taper';
+import { ScrollView } from 'react-native';
 
 import { AppText, Card, Row, Touchable } from '../../components/common';
 import { Medal } from '../../components/medal/Medal';
@@ -49,9 +50,14 @@ export function BadgePicker({ value, onChange }) {
           </AppText>
         )}
       </Row>
-      <Row gap="none" wrap style={styles.options}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.options}
+      >
         {BADGE_DAYS.map(renderOption)}
-      </Row>
+      </ScrollView>
     </Card>
   );
 }
@@ -59,10 +65,10 @@ export function BadgePicker({ value, onChange }) {
 const useStyles = createStylesHook(colors => ({
   card: { paddingHorizontal: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
   heading: { paddingHorizontal: spacing.lg },
-  options: { paddingHorizontal: spacing.sm },
+  options: { flexGrow: 1, paddingHorizontal: spacing.sm },
   option: {
     ...corners.small,
-    flex: 1,
+    flexGrow: 1,
     minWidth: sizes.touchTarget,
     height: sizes.control,
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { BarValue, CaffeineBar, ChartLines } from './ChartMarks';
 const CHART_HEIGHT = 204;
 const NARROW_CHART_WIDTH = 320;
 // Leaves room above the tallest bar for its value and the limit's label.
-const AXIS_HEADROOM_FACTOR = 1.14;
+const AXIS_HEADROOM_FACTOR = 1.22;
 // A day of 0 mg is a success, so it still gets a visible bar.
 const MIN_BAR_FRACTION = 0.025;
 const MAX_LABELLED_BAR_COUNT = 7;

@@ -81,8 +81,8 @@ export function CaffeinePeriodCard({ unit }) {
         summary={describeChart(period, formatters)}
       />
       <Column gap="sm">
-        <Row>
-          <Column fill>
+        <Row wrap>
+          <Column style={styles.intake}>
             <AppText variant="small" tone="softInk">
               {describeIntake(period, trendPercent, formatters)}
             </AppText>
@@ -101,4 +101,5 @@ const styles = StyleSheet.create({
   // The negative margins offset the empty space in the chevrons' touch targets.
   totalRow: { marginTop: -spacing.sm, marginRight: -spacing.md },
   range: { marginTop: -spacing.sm, pointerEvents: 'none' },
+  intake: { flexGrow: 1, flexBasis: '58%' },
 });
