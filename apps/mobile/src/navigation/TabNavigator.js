@@ -12,7 +12,8 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // No freezeOnBlur: with react-native-screens 4.26, fast switching can leave the wrong tab shown.
+      screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Savings" component={SavingsScreen} />
