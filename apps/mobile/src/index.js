@@ -1,4 +1,7 @@
+import { reloadOnTimeZoneChange } from './services/timeZone';
+import { createLinks } from './services/links';
 import { registerRootComponent } from 'expo';
+import { useState } from 'react';
 
 import { App } from './App';
 import { createServices } from './services';
@@ -6,7 +9,10 @@ import { createServices } from './services';
 const services = createServices(process.env.EXPO_PUBLIC_API_URL);
 
 function Root() {
-  return <App services={services} />;
+  // Android can mount the root for a new activity, with its own launch URL, in a running process.
+  const [activityServices] = useState(() => ({ ...services, links: createLinks() }));
+  return <App services={activityServices} />;
 }
 
+reloadOnTimeZoneChange();
 registerRootComponent(Root);
