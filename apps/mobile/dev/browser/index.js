@@ -4,6 +4,7 @@ import {
   createHapticsStandIn,
   createLinksStandIn,
   createNetworkStandIn,
+  createScreenReaderStandIn,
   createSystemSettingsStandIn,
 } from '../standIns/device';
 import { createNotifierStandIn } from '../standIns/notifier';
@@ -34,6 +35,7 @@ export function createBrowserServices(devState) {
     notifier: createNotifierStandIn(devState),
     photoPicker: createBrowserPhotoPicker(),
     photos: createBrowserPhotos(),
+    screenReader: createScreenReaderStandIn(),
     sharing: createBrowserSharing(),
     systemSettings: createSystemSettingsStandIn(),
     TimeInput: BrowserTimeInput,

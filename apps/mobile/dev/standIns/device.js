@@ -21,6 +21,11 @@ export function createNetworkStandIn(devState) {
   return { isOnline: () => !devState.getValue('isOffline'), subscribe: devState.subscribe };
 }
 
+/** In a browser, a screen reader follows the ARIA roles. */
+export function createScreenReaderStandIn() {
+  return { isEnabled: () => false, announceText() {}, focusView() {} };
+}
+
 /** Records in `openedUrls` where the app would have sent the person. */
 export function createSystemSettingsStandIn() {
   const openedUrls = [];

@@ -6,7 +6,7 @@ import { createStylesHook, useTheme } from '../context/ThemeContext';
 import { useEasedValue } from '../hooks/useEasedValue';
 import { useHaptics } from '../hooks/useHaptics';
 import { corners } from '../styles';
-import { AppText, Column } from './common';
+import { AutoFocusHeading, AppText, Column } from './common';
 
 const BURST_DURATION_MS = 900;
 const PARTICLE_COUNT = 26;
@@ -83,9 +83,7 @@ export function Celebration({ title, message, children }) {
         ))}
         <Animated.View style={scaleStyle}>{children}</Animated.View>
       </View>
-      <AppText variant="title" align="center" role="heading">
-        {title}
-      </AppText>
+      <AutoFocusHeading align="center">{title}</AutoFocusHeading>
       <AppText tone="softInk" align="center">
         {message}
       </AppText>

@@ -1,3 +1,4 @@
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,6 +34,7 @@ function SheetLayer({ sheet, isOnTop }) {
 export function OverlayHost({ children }) {
   const sheets = useSheetStack();
   const toast = useCurrentToast();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const topSheet = sheets.findLast(sheet => !sheet.isClosing);
 
   return (
@@ -43,7 +45,7 @@ export function OverlayHost({ children }) {
       {sheets.map(sheet => (
         <SheetLayer key={sheet.id} sheet={sheet} isOnTop={sheet === topSheet} />
       ))}
-      {toast && <Toast toast={toast} isAtTop={Boolean(topSheet)} />}
+      {toast && <Toast toast={toast} isAtTop={Boolean(topSheet) || isKeyboardVisible} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { listTipTopics } from '@dwindle/taper';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 import { useFormat } from '../hooks/useFormat';
@@ -31,6 +31,7 @@ function useCurrentHour() {
 
 /** The most relevant local tip, with a button that cycles through the others. */
 export function TipCard() {
+  const { screenReader } = useServices();
   const formatters = useFormat();
   const progress = useProgress();
   const events = useTriggerEvents();
@@ -46,7 +47,7 @@ export function TipCard() {
   function showNextTip() {
     const nextIndex = (tipIndex + 1) % tips.length;
     setTipIndex(nextIndex);
-    AccessibilityInfo.announceForAccessibility(`${tips[nextIndex].title} ${tips[nextIndex].text}`);
+    screenReader.announceText(`${tips[nextIndex].title} ${tips[nextIndex].text}`);
   }
 
   return (

@@ -8,7 +8,7 @@ import { useEasedValue } from '../hooks/useEasedValue';
 import { contentColumn, corners, durationsMs, sizes, spacing } from '../styles';
 import { AppText, Icon, TextLink } from './common';
 
-/** Shows `toast` above the tab bar or footer, or at the top when a sheet covers those. */
+/** Shows `toast` above the tab bar or footer, or at the top when those are covered. */
 export function Toast({ toast, isAtTop }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,21 +1,25 @@
+import { useServices } from './ServicesContext';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 const TOAST_DURATION_MS = 5000;
+// Leaves time to hear the message and to navigate to its buttons.
+const SCREEN_READER_DURATION_MS = 20_000;
 
 const CurrentToastContext = createContext(null);
 const ToastActionsContext = createContext(null);
 
 export function ToastProvider({ children }) {
+  const { screenReader } = useServices();
   const [toast, setToast] = useState(null);
   const actions = useMemo(() => ({ showToast: setToast, hideToast: () => setToast(null) }), []);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(actions.hideToast, TOAST_DURATION_MS);
+    screenReader.announceText(toast.message);
+    const durationMs = screenReader.isEnabled() ? SCREEN_READER_DURATION_MS : TOAST_DURATION_MS;
+    const timeoutId = setTimeout(actions.hideToast, durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast, actions]);
+  }, [toast, actions, screenReader]);
 
   return (
     <ToastActionsContext value={actions}>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../components/common';
 import { createStylesHook } from '../context/ThemeContext';
@@ -10,6 +10,9 @@ const ICON_BY_TAB = {
   Stats: 'stats-chart',
   Coach: 'chatbubble-ellipses',
 };
+
+// iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
@@ -25,7 +28,7 @@ export function TabBar({ state, navigation, insets }) {
             return (
               <Touchable
                 key={key}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}
                 style={styles.tab}

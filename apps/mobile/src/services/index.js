@@ -1,3 +1,4 @@
+import { createScreenReader } from './screenReader';
 import { createCatalogClient, createCoachClient } from '@dwindle/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
@@ -32,6 +33,7 @@ export function createServices(apiUrl) {
     notifier: createNotifier(),
     photoPicker: createPhotoPicker(),
     photos: createPhotos(),
+    screenReader: createScreenReader(),
     sharing: createSharing(),
     storage: AsyncStorage,
     systemSettings: createSystemSettings(),

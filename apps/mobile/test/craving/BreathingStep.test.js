@@ -1,6 +1,5 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { AccessibilityInfo } from 'react-native';
 
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { StoreProvider } from '../../src/context/StoreContext';
@@ -11,7 +10,11 @@ import { createMemoryStorage } from '../support/memoryStorage';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
-const services = { storage: createMemoryStorage(), haptics: { playFeedback: () => {} } };
+const services = {
+  storage: createMemoryStorage(),
+  haptics: { playFeedback: () => {} },
+  screenReader: { announceText: jest.fn() },
+};
 
 function Providers({ children }) {
   return (
@@ -28,14 +31,13 @@ function Providers({ children }) {
 beforeEach(() => jest.clearAllMocks());
 
 test('each phase is announced to the screen reader once', async () => {
-  const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
   await renderAsync(<BreathingStep elapsedS={0} />, { wrapper: Providers });
 
   for (let elapsedS = 1; elapsedS <= 14; elapsedS++) {
     await screen.rerenderAsync(<BreathingStep elapsedS={elapsedS} />);
   }
 
-  expect(announceSpy.mock.calls.flat()).toEqual([
+  expect(services.screenReader.announceText.mock.calls.flat()).toEqual([
     'Breathe in',
     'Hold',
     'Breathe out',

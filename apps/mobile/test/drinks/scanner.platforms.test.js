@@ -1,3 +1,4 @@
+import { createScreenReaderStandIn } from '../../dev/standIns/device';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
@@ -37,6 +38,7 @@ beforeEach(async () => {
     haptics: { playFeedback: jest.fn() },
     locale: { languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP', uses24HourClock: true },
     network: { isOnline: () => true },
+    screenReader: createScreenReaderStandIn(),
     storage: createMemoryStorage(),
   };
   store = await createPlannedStore(services.storage);

@@ -1,3 +1,4 @@
+import { createScreenReaderStandIn } from '../../dev/standIns/device';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -46,7 +47,14 @@ async function launchEffects() {
   const widgets = { publishTimelines: jest.fn() };
   const clock = { getNow: () => new Date(`${TODAY}T12:00`), subscribe: () => () => {} };
   const locale = { languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP' };
-  const services = { storage, watch, widgets, clock, locale };
+  const services = {
+    storage,
+    watch,
+    screenReader: createScreenReaderStandIn(),
+    widgets,
+    clock,
+    locale,
+  };
 
   const { result } = renderHook(useStore, {
     wrapper: ({ children }) => (

@@ -1,3 +1,4 @@
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +21,7 @@ export const screenContentStyle = {
 export function Screen({ header, footer, isTab = false, isScrollable = true, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFooterInline = useIsWindowShort() && isScrollable && !isTab;
   const bottomInset = isTab ? 0 : insets.bottom;
   const safeArea = {
     paddingTop: insets.top + spacing.sm,
@@ -39,11 +41,12 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
             contentContainerStyle={styles.content}
           >
             {children}
+            {isFooterInline && footer}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {!isFooterInline && footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </LinearGradient>
   );

@@ -1,3 +1,5 @@
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { AutoFocusHeading } from './AutoFocusHeading';
 import { useContext } from 'react';
 import {
   KeyboardAvoidingView,
@@ -36,6 +38,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const isFooterInline = useIsWindowShort() && isScrollable;
   const isClosing = useContext(SheetClosingContext);
   const visibility = useEasedValue(isClosing ? 0 : 1, { from: 0, durationMs: durationsMs.medium });
   const dragOffset = useSharedValue(0);
@@ -51,17 +54,17 @@ export function Sheet({
 
   useBackButton(dismissSheet, !isClosing);
 
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
   const content = (
     <>
       {title && (
         <Column gap="xs">
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
+          <AutoFocusHeading>{title}</AutoFocusHeading>
           {subtitle ? <AppText tone="softInk">{subtitle}</AppText> : null}
         </Column>
       )}
       {children}
+      {isFooterInline && footer}
     </>
   );
 
@@ -74,7 +77,12 @@ export function Sheet({
       style={styles.fill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, so that part of the padding is not needed.
+        keyboardVerticalOffset={spacing.lg - bottomPadding}
+        style={styles.fill}
+      >
         <Pressable
           role="button"
           aria-label="Dismiss"
@@ -85,7 +93,7 @@ export function Sheet({
           style={[
             styles.sheet,
             !isScrollable && styles.fill,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            { paddingBottom: bottomPadding },
             slideStyle,
           ]}
         >
@@ -103,7 +111,7 @@ export function Sheet({
             ) : (
               <View style={[styles.content, styles.fill]}>{content}</View>
             )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {!isFooterInline && footer && <View style={styles.footer}>{footer}</View>}
           </IsOnCardContext>
         </Animated.View>
       </KeyboardAvoidingView>

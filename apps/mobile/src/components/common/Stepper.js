@@ -1,3 +1,4 @@
+import { useServices } from '../../context/ServicesContext';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -9,16 +10,23 @@ import { Row } from './Row';
 /** A large number between minus and plus buttons. `unit` is its caption, such as 'cans a day'. */
 export function Stepper({ value, min, max, step, unit, onChange }) {
   const { formatNumber } = useFormat();
+  const { screenReader } = useServices();
+
+  function changeValue(nextValue) {
+    onChange(nextValue);
+    screenReader.announceText(formatNumber(nextValue));
+  }
+
   return (
     <Row>
       <IconButton
         icon="remove"
         label="Fewer"
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
         style={styles.button}
       />
-      <Column fill align="center" accessible aria-live="polite">
+      <Column fill align="center" accessible>
         <AppText variant="display">{formatNumber(value)}</AppText>
         <AppText tone="softInk" align="center">
           {unit}
@@ -28,7 +36,7 @@ export function Stepper({ value, min, max, step, unit, onChange }) {
         icon="add"
         label="More"
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
         style={styles.button}
       />
     </Row>

@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { ListRow } from './ListRow';
@@ -10,16 +10,23 @@ export function SwitchRow({ title, isOn, onChange, disabled, ...rowProps }) {
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           disabled={disabled}
           trackColor={{ false: colors.line, true: colors.accent }}
           thumbColor="#FFFFFF"
           activeThumbColor="#FFFFFF"
+          style={styles.switch}
         />
       }
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS the default is 'flex-start'.
+  switch: { alignSelf: 'center' },
+});

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 
@@ -26,6 +27,7 @@ export function TextField({
   const styles = useStyles();
   const surfaceStyle = useSurfaceStyle();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -45,6 +47,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint || undefined}
           placeholderTextColor={colors.softInk}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}

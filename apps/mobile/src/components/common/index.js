@@ -1,6 +1,7 @@
 export * from './ActionGradient';
 export * from './AnimatedNumber';
 export * from './AppText';
+export * from './AutoFocusHeading';
 export * from './Button';
 export * from './Card';
 export * from './Chip';

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../styles';
 import { formatDrinkFacts } from '../../utils/drinkFacts';
 import { CanIcon } from '../CanIcon';
-import { AppText, Column, Row, TextLink } from '../common';
+import { AutoFocusHeading, AppText, Column, Row, TextLink } from '../common';
 
 /** The top of a sheet about one drink. `children` are controls on the right. */
 export function DrinkHeading({ drink, onCorrect, children }) {
@@ -14,9 +14,7 @@ export function DrinkHeading({ drink, onCorrect, children }) {
     <Row gap="md">
       <CanIcon drink={drink} height={56} />
       <Column fill>
-        <AppText variant="heading" role="heading">
-          {getDrinkTitle(drink)}
-        </AppText>
+        <AutoFocusHeading variant="heading">{getDrinkTitle(drink)}</AutoFocusHeading>
         <Row wrap style={styles.facts}>
           <AppText variant="small" tone="softInk">
             {formatDrinkFacts(drink, formatters)}

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsFocused } from '@react-navigation/native';
 
 import { AppText, Column, Icon, Row, TextLink } from '../../components/common';
 import { createStylesHook } from '../../context/ThemeContext';
@@ -7,13 +7,10 @@ import { corners, spacing } from '../../styles';
 
 const TITLE = 'Coach needs a connection';
 
-function announceTitle() {
-  AccessibilityInfo.announceForAccessibility(TITLE);
-}
-
 export function ConnectionNotice({ canRetry = false, onRetry, onEdit }) {
   const styles = useStyles();
-  useFocusEffect(announceTitle);
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && TITLE);
 
   return (
     <Row gap="md" align="flex-start" style={styles.notice}>

@@ -53,6 +53,8 @@ export const MessageList = memo(function MessageList({ messages, pendingText, ha
       data={newestFirst}
       renderItem={renderMessage}
       ListHeaderComponent={listHeader}
+      // Android's default of true breaks text selection.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={screenContentStyle}

@@ -1,6 +1,6 @@
 import { findUrgentReply } from '@dwindle/coach';
 import { useMemo, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { appendCoachMessages } from '../../actions/coach';
 import { Sheet } from '../../components/common';
@@ -21,7 +21,7 @@ function sortMessages(messages) {
  * `pendingText`, and after a failure it returns to `draft`.
  */
 export function useCoachChat() {
-  const { coach } = useServices();
+  const { coach, screenReader } = useServices();
   const commit = useCommit();
   const getCurrentMoment = useCurrentMoment();
   const { openSheet } = useSheets();
@@ -38,7 +38,7 @@ export function useCoachChat() {
   }
 
   async function storeExchange(text, replyText) {
-    AccessibilityInfo.announceForAccessibility(replyText);
+    screenReader.announceText(replyText);
     const isStored = await commit(appendCoachMessages, {
       planId: plan.id,
       moment: getCurrentMoment(),

@@ -1,6 +1,7 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { updateSettings } from '../../actions/settings';
 import { AppText, Column, IconButton } from '../../components/common';
@@ -52,9 +53,9 @@ export function BreathingStep({ elapsedS, onClose }) {
   // Releasing the lock rejects on Android if the activity has been destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
+  useAnnouncement(label);
   useEffect(() => {
     playHaptic('pulse');
-    AccessibilityInfo.announceForAccessibility(label);
   }, [label, playHaptic]);
 
   return (

@@ -1,5 +1,5 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { AppText, Button } from '../../components/common';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -10,9 +10,9 @@ import { ResetFrame } from './ResetFrame';
 export function OutcomeStep({ onResisted, onNotPassed, onClose }) {
   const playHaptic = useHaptics();
 
+  useAnnouncement('Time is up. Passed?');
   useEffect(() => {
     playHaptic('success');
-    AccessibilityInfo.announceForAccessibility('Time is up. Passed?');
   }, [playHaptic]);
 
   const footer = (

@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import { useDrinkLogging } from '../../components/logging/useDrinkLogging';
 
@@ -18,6 +19,12 @@ export function useDrinkFlow() {
     const { routes } = navigation.getState();
     const index = routes.findLastIndex(({ name }) => !FLOW_ROUTE_NAMES.includes(name));
     return { name: routes[index].name, depth: routes.length - 1 - index };
+  }
+
+  function openScreen(name, params) {
+    // A KeyboardAvoidingView ignores a keyboard that is already visible when it mounts.
+    Keyboard.dismiss();
+    navigation.navigate(name, { ...params, mode });
   }
 
   function closeFlow() {
@@ -47,8 +54,8 @@ export function useDrinkFlow() {
     finishWithPortionPicker: drink => finishFlow(drink, openPortionPicker),
     finishWithOneCan: drink =>
       finishFlow(drink, () => logOneCan(drink, { canChangePortion: true })),
-    openScanner: () => navigation.navigate('Scanner', { mode }),
-    openCustomForm: params => navigation.navigate('CustomDrink', { ...params, mode }),
+    openScanner: () => openScreen('Scanner'),
+    openCustomForm: params => openScreen('CustomDrink', params),
     // popTo replaces the scanner when no search screen is below it.
     switchToSearch: () => navigation.popTo('LogDrink', { mode }),
   };

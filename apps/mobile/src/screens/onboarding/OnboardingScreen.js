@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useBackButton } from '../../hooks/useBackButton';
 import { DrinkStep } from './DrinkStep';
 import { GoalStep } from './GoalStep';
 import { IntakeStep } from './IntakeStep';
@@ -26,7 +24,6 @@ const DEFAULT_ANSWERS = {
 
 export function OnboardingScreen() {
   const { locale } = useServices();
-  const isFocused = useIsFocused();
   const [stepIndex, setStepIndex] = useState(0);
   const [answers, setAnswers] = useState({ ...DEFAULT_ANSWERS, currency: locale.currencyCode });
 
@@ -35,7 +32,6 @@ export function OnboardingScreen() {
     goBack: () => setStepIndex(stepIndex - 1),
     goForward: () => setStepIndex(stepIndex + 1),
   };
-  useBackButton(step.goBack, isFocused && stepIndex > 0);
 
   const StepComponent = STEPS[stepIndex];
   return (

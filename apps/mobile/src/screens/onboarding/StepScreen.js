@@ -1,7 +1,10 @@
+import { useBackButton } from '../../hooks/useBackButton';
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { AppLogo } from '../../components/AppLogo';
 import {
+  AutoFocusHeading,
   ActionGradient,
   AppText,
   Button,
@@ -38,6 +41,9 @@ function StepIndicator({ stepIndex }) {
 
 /** The frame of one Onboarding step. `buttonProps` override those of the Continue button. */
 export function StepScreen({ step, title, subtitle, buttonProps, secondaryButton, children }) {
+  const isFocused = useIsFocused();
+  useBackButton(step.goBack, isFocused && step.index > 0);
+
   const header = (
     <Row gap="md">
       {step.index === 0 ? (
@@ -58,9 +64,7 @@ export function StepScreen({ step, title, subtitle, buttonProps, secondaryButton
   return (
     <Screen header={header} footer={footer}>
       <Column gap="xs">
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
+        <AutoFocusHeading>{title}</AutoFocusHeading>
         <AppText tone="softInk">{subtitle}</AppText>
       </Column>
       {children}

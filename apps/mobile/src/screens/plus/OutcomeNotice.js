@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText, Column, Icon, Row } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { createStylesHook } from '../../context/ThemeContext';
@@ -13,9 +11,7 @@ export function OutcomeNotice({ code }) {
   const { billing } = useServices();
   const { icon, title, message } = describeOutcome(code, billing.storeName);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <Row role="alert" accessible align="flex-start" style={styles.notice}>

@@ -20,6 +20,7 @@ export function GoalNameField({ form }) {
         validate={form.validateName}
         label="What are you saving for?"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={form.focusAmount}
       />
       {name === '' && (

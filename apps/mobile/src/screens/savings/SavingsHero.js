@@ -42,6 +42,7 @@ function AmountWithJar({ title, amount, caption, fraction }) {
           tone="onAction"
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.amount}
         />
         <AppText tone="onAction">{caption}</AppText>
       </Column>
@@ -109,5 +110,7 @@ export function SurplusHero() {
 const styles = StyleSheet.create({
   hero: { ...corners.hero, overflow: 'hidden' },
   photo: { width: '100%', aspectRatio: 2.2 },
+  // iOS does not scale a fixed lineHeight, so a frame rounded below it shrinks the text to 4 pt.
+  amount: { lineHeight: undefined },
   content: { padding: spacing.xl },
 });

@@ -1,19 +1,23 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, Row } from '../../components/common';
 import { useTheme } from '../../context/ThemeContext';
 
+const LOOKUP_TEXT = 'Looking it up online…';
+
 /** The alternatives to scanning, or the progress of a server lookup. */
 export function ScannerActions({ scanner }) {
   const { colors } = useTheme();
+  useAnnouncement(scanner.isFetching && LOOKUP_TEXT);
 
   if (scanner.isFetching) {
     return (
       <Card>
         <Row justify="center">
           <ActivityIndicator color={colors.link} aria-hidden />
-          <AppText variant="bodyStrong" role="status" aria-live="polite">
-            Looking it up online…
+          <AppText variant="bodyStrong" role="status">
+            {LOOKUP_TEXT}
           </AppText>
         </Row>
         <Button variant="secondary" label="Skip and type it in" onPress={scanner.skipLookup} />
