@@ -8,6 +8,7 @@ const ESM_ONLY_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'nanoid',
+  'country-to-currency',
 ];
 
 function createProject(platform, testMatch) {
@@ -25,11 +26,11 @@ function createProject(platform, testMatch) {
   };
 }
 
-// Every test runs on the iOS preset; `*.platforms.test.js` also runs on the Android preset.
+// Tests run on the iOS preset, `*.android.test.js` on Android's and `*.platforms.test.js` on both.
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createProject('ios', ['<rootDir>/test/**/*.test.js']),
-    createProject('android', ['<rootDir>/test/**/*.platforms.test.js']),
+    createProject('ios', ['<rootDir>/test/**/*.test.js', '!**/*.android.test.js']),
+    createProject('android', ['<rootDir>/test/**/*.{platforms,android}.test.js']),
   ],
 };
