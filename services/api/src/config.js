@@ -46,6 +46,10 @@ export function loadConfig(overrides = {}) {
   config.DATABASE_URL ||= DEFAULT_DATABASE_URL;
 
   validateUrl('DATABASE_URL', config.DATABASE_URL, ['postgres:', 'postgresql:']);
+  // Fastify would read the hop count "1" as the address 0.0.0.1, and trust no proxy.
+  if (/^(true|false|\d+)$/i.test(config.TRUST_PROXY)) {
+    throw new Error('TRUST_PROXY must list proxy addresses or CIDR ranges, or be "loopback".');
+  }
   if (config.COACH_MODEL_URL) {
     validateUrl('COACH_MODEL_URL', config.COACH_MODEL_URL, ['http:', 'https:']);
   }

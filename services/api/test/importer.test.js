@@ -70,6 +70,12 @@ describe('the importer', () => {
     });
   });
 
+  test('rejects a name that a spreadsheet saved in another encoding', async () => {
+    const text = formatExport([{ ...PRODUCT, product_name: 'Grüner Apfel' }]);
+    const totals = await importContent(Buffer.from(text, 'latin1'));
+    expect(totals.rejectionCounts).toEqual({ 'name not UTF-8': 1 });
+  });
+
   test('never overwrites a seed row', async () => {
     const seedDrink = seedDrinks.find(drink => drink.barcode);
     const totals = await importContent(formatExport([{ ...PRODUCT, code: seedDrink.barcode }]));
@@ -85,9 +91,11 @@ describe('the importer', () => {
   test('completes an interrupted import when it is repeated', async () => {
     const codes = Array.from({ length: 2000 }, (_value, index) => createBarcode(index));
     const archive = gzipSync(formatExport(codes.map(code => ({ ...PRODUCT, code }))));
-    await expect(importContent(archive.subarray(0, -100), 'cut.gz')).rejects.toThrow('end of file');
+    await expect(importContent(archive.subarray(0, -100), 'truncated.gz')).rejects.toThrow(
+      'end of file'
+    );
 
-    await importContent(archive, 'whole.gz');
+    await importContent(archive, 'complete.gz');
 
     expect(await listIds('import')).toHaveLength(2000);
   });

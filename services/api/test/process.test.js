@@ -24,6 +24,7 @@ test.each([
     { NODE_ENV: 'production', DATABASE_URL: '' },
     'DATABASE_URL must be set when NODE_ENV is "production".',
   ],
+  [{ TRUST_PROXY: '1' }, 'TRUST_PROXY must list proxy addresses or CIDR ranges, or be "loopback".'],
   [{ PORT: 'eighty' }, 'env/PORT must be integer'],
   [
     { COACH_MODEL_URL: 'model:8080' },

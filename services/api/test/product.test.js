@@ -49,7 +49,7 @@ test.each([
   [{ categories_tags: 'en:colas' }, 'not an energy drink'],
   [{ code: '4006381333932' }, 'invalid barcode'],
   [{ code: '2000000000008' }, 'invalid barcode'],
-  [{ code: '4.00638E+12' }, 'invalid barcode'],
+  [{ code: '4.00638E+12' }, 'barcode rounded by a spreadsheet'],
   [{ quantity: '4 x 250 ml' }, 'multipack'],
   [{ quantity: '25cl×6' }, 'multipack'],
   [{ quantity: '12 cans, 16 fl oz' }, 'multipack'],

@@ -12,6 +12,9 @@ const ENERGY_CATEGORY_PATTERN = /(^|,)\s*en:energy-(drink|shot)/i;
 const ENERGY_NAME_PATTERN = /\benergy[\s-]?drink/i;
 // GS1 reserves these prefixes for in-store codes. Open Food Facts assigns 200 to unlabelled goods.
 const RESTRICTED_BARCODE_PATTERN = /^(2|02|04)/;
+const SCIENTIFIC_NOTATION_PATTERN = /\dE\+\d/i;
+// The decoder substitutes this for bytes that are not UTF-8.
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const COUNT = String.raw`(?:[2-9]|[1-9]\d)`;
 const MULTIPACK_PATTERNS = [
@@ -60,11 +63,14 @@ export function convertProduct(product) {
   const caffeineMgPer100Ml = Number(product.caffeine_100g.replace(',', '.')) * 1000;
   const { brand, name } = parseProductTitle(product);
 
+  if (SCIENTIFIC_NOTATION_PATTERN.test(product.code))
+    return { rejectionReason: 'barcode rounded by a spreadsheet' };
   if (!barcode) return { rejectionReason: 'invalid barcode' };
   if (isMultipack(product, sizeMl)) return { rejectionReason: 'multipack' };
   if (caffeineMgPer100Ml === 0) return { rejectionReason: 'no caffeine' };
   if (sizeMl === null) return { rejectionReason: 'no size' };
   if (!name) return { rejectionReason: 'no name' };
+  if ((brand + name).includes(REPLACEMENT_CHARACTER)) return { rejectionReason: 'name not UTF-8' };
 
   const drink = {
     id: getCatalogDrinkId(barcode),
