@@ -69,7 +69,7 @@ describe('the catalog client', () => {
     ['a Wi-Fi login page', 200, LOGIN_PAGE, 'must be array'],
     ['an HTML 503', 503, '<html>Unavailable</html>', '503'],
     ['an out-of-range drink', 200, [{ ...DRINK, caffeineMg: 32_000 }], 'caffeineMg'],
-  ])('rejects %s', async (description, status, body, expectedMessage) => {
+  ])('rejects %s', async (_description, status, body, expectedMessage) => {
     setResponse(status, body);
     await expect(createCatalogClient(baseUrl).search('volt')).rejects.toThrow(expectedMessage);
   });
@@ -93,7 +93,7 @@ describe('the catalog client', () => {
 
 describe('the Coach client', () => {
   test('sends only the role and text of the last 10 messages', async () => {
-    const texts = Array.from({ length: 12 }, (value, index) => `Message ${index}`);
+    const texts = Array.from({ length: 12 }, (_value, index) => `Message ${index}`);
     const history = texts.map(text => ({ id: 'private', day: '2027-01-06', role: 'user', text }));
     setResponse(200, { text: 'Hi' });
 

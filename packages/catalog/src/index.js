@@ -6,7 +6,13 @@ export {
 } from './barcodes.js';
 export { CATALOG_CREDITS } from './credits.js';
 export { getDrinkTitle, isSameCan, ML_PER_FLUID_OUNCE } from './drinks.js';
-export { getMarketName, getMarketOfRegion, listMarkets, listNearbyMarkets } from './markets.js';
+export {
+  EUROPE,
+  getMarketName,
+  getMarketOfRegion,
+  listMarkets,
+  listNearbyMarkets,
+} from './markets.js';
 export { listPopularDrinks } from './popular.js';
 export { listIndexTerms } from './search/canIndex.js';
 export { createDrinkIndex, listNewCans, searchIndexes } from './search/drinkIndex.js';

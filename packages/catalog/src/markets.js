@@ -1,7 +1,7 @@
 import { countries } from 'countries-list';
 
-// The market of cans sold in Europe, country unknown. It equals the continent code of Europe.
-const EUROPE = 'EU';
+/** The market of cans sold in Europe, country unknown. It equals the continent code of Europe. */
+export const EUROPE = 'EU';
 
 /** How far a drink's market is from the person's, in ranking order. */
 export const MARKET_DISTANCE = { same: 0, wholeRegion: 1, sameRegion: 2, unknown: 3, other: 4 };

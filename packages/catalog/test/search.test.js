@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createDrinkIndex, getDrinkTitle, searchIndexes, seedDrinks } from '../src/index.js';
 import { HELD_OUT_QUERIES } from './fixtures/heldOutQueries.js';
 import { MARKET_QUERIES } from './fixtures/marketQueries.js';
-import { hasMeantCanInTopThree, QUERIES } from './fixtures/queries.js';
+import { hasExpectedCanInTopThree, QUERIES } from './fixtures/queries.js';
 
 const seedIndex = createDrinkIndex(seedDrinks);
 
@@ -13,7 +13,7 @@ function listTitles(query, market) {
 
 function getHitRate(entries) {
   const hits = entries.filter(entry =>
-    hasMeantCanInTopThree(seedIndex.search(entry.query, entry.market), entry)
+    hasExpectedCanInTopThree(seedIndex.search(entry.query, entry.market), entry)
   );
   return hits.length / entries.length;
 }
@@ -27,15 +27,15 @@ function searchWithOwnDrinks(ownDrinks, query) {
 }
 
 describe('matching', () => {
-  test('the meant can is in the first three for 97% of the labelled queries', () => {
+  test('the expected can is in the first three for 97% of the labelled queries', () => {
     expect(getHitRate(QUERIES)).toBeGreaterThanOrEqual(0.97);
   });
 
-  test('the meant can is in the first three for 97% of the market queries', () => {
+  test('the expected can is in the first three for 97% of the market queries', () => {
     expect(getHitRate(MARKET_QUERIES)).toBeGreaterThanOrEqual(0.97);
   });
 
-  test('the meant can is in the first three for 90% of the held-out queries', () => {
+  test('the expected can is in the first three for 90% of the held-out queries', () => {
     expect(getHitRate(HELD_OUT_QUERIES)).toBeGreaterThanOrEqual(0.9);
   });
 
@@ -70,7 +70,7 @@ describe('matching', () => {
     const missedDrinks = seedDrinks.filter(drink => {
       const title = getDrinkTitle(drink);
       const results = seedIndex.search(`${title} ${drink.sizeMl} ml`, drink.market);
-      return !hasMeantCanInTopThree(results, { titles: [title], sizeMl: drink.sizeMl });
+      return !hasExpectedCanInTopThree(results, { titles: [title], sizeMl: drink.sizeMl });
     });
 
     expect(missedDrinks).toEqual([]);

@@ -1,7 +1,10 @@
 import { getDrinkTitle, seedDrinks } from '@dwindle/catalog';
 import fc from 'fast-check';
 import { MARKET_QUERIES } from '../../../packages/catalog/test/fixtures/marketQueries.js';
-import { hasMeantCanInTopThree, QUERIES } from '../../../packages/catalog/test/fixtures/queries.js';
+import {
+  hasExpectedCanInTopThree,
+  QUERIES,
+} from '../../../packages/catalog/test/fixtures/queries.js';
 import { upsertImportedDrinks } from '../src/db/drinks.js';
 import { sendRequest, startTestApp } from './support/app.js';
 import { createTestDatabase } from './support/database.js';
@@ -33,15 +36,18 @@ describe('GET /catalog/search', () => {
   test.each([
     ['labelled', QUERIES],
     ['market', MARKET_QUERIES],
-  ])('puts the meant can in the first three for 97%% of the %s queries', async (_name, entries) => {
-    const missedQueries = [];
-    for (const entry of entries) {
-      if (!hasMeantCanInTopThree(await searchDrinks(entry.query, entry.market), entry)) {
-        missedQueries.push(entry.query);
+  ])(
+    'puts the expected can in the first three for 97%% of the %s queries',
+    async (_name, entries) => {
+      const missedQueries = [];
+      for (const entry of entries) {
+        if (!hasExpectedCanInTopThree(await searchDrinks(entry.query, entry.market), entry)) {
+          missedQueries.push(entry.query);
+        }
       }
+      expect(missedQueries.length / entries.length).toBeLessThanOrEqual(0.03);
     }
-    expect(missedQueries.length / entries.length).toBeLessThanOrEqual(0.03);
-  });
+  );
 
   test.each([
     ['a prefix', 'zeph'],

@@ -1,6 +1,5 @@
-import { foldText, getMarketName, listMarkets, listNearbyMarkets } from '@dwindle/catalog';
+import { EUROPE, foldText, getMarketName, listMarkets, listNearbyMarkets } from '@dwindle/catalog';
 
-const EUROPE = 'EU';
 const EUROPEAN_MARKETS = listNearbyMarkets(EUROPE);
 const MARKETS_BY_COUNTRY_NAME = new Map([
   ...listMarkets().map(market => [foldText(getMarketName(market)), market]),
