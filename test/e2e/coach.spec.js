@@ -31,7 +31,7 @@ test('a free user reaches the chat through the Paywall', async ({ app, page }) =
   await openCoach(app, { devValues: { subscriptionState: 'none' } });
   await expectAccessible(page);
 
-  await app.tapButton('Unlock with Plus');
+  await app.tapButton('See Dwindle Plus');
   await app.tapButton('Start 3-day free trial');
 
   await expect(getInput(app)).toBeEditable();
@@ -103,10 +103,11 @@ test('an overlong message says by how much to shorten it', async ({ app }) => {
   await expect(app.getControl('Send')).toBeDisabled();
 });
 
-test('an urgent message is answered without consent or a server', async ({ app }) => {
+test('an urgent message is answered without consent or a server', async ({ app, page }) => {
   await openCoach(app, { hasConsent: false, devValues: { coachMode: 'failing' } });
   await sendCoachMessage(app, 'I have chest pain');
   await expect(app.getText(URGENT_REPLY)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('an urgent message does not wait for a pending reply', async ({ app }) => {
@@ -117,10 +118,11 @@ test('an urgent message does not wait for a pending reply', async ({ app }) => {
   await expect(app.getControl('Coach is writing', 'progressbar')).toBeVisible();
 });
 
-test('an urgent reply is shown even if it cannot be saved', async ({ app }) => {
+test('an urgent reply is shown even if it cannot be saved', async ({ app, page }) => {
   await openCoach(app);
   await expect(getInput(app)).toBeEditable();
   await app.setDevValue('storageFault', 'writes');
   await sendCoachMessage(app, 'I have chest pain');
   await expect(app.getControl('Get help now', 'dialog')).toContainText('emergency number');
+  await expectAccessible(page);
 });

@@ -12,13 +12,14 @@ test.beforeEach(async ({ app }) => {
   await app.launch({ sample: { dayCount: 6, dailyUsage: [2, 1, 1, 1] } });
 });
 
-test('a log that cannot be stored is reported and not counted', async ({ app }) => {
+test('a log that cannot be stored is reported and not counted', async ({ app, page }) => {
   await app.setDevValue('storageFault', 'writes');
 
   await app.tapButton('Log one Monster Original');
 
   await expect(app.getText(/^That was not saved/)).toBeVisible();
   await expect(app.getControl(/^5 of 14 cans/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a failed read opens recovery, and a retry loads the data', async ({ app, page }) => {
@@ -40,7 +41,7 @@ test('with one month corrupt, the rest can be saved and restored', async ({ app,
   await expect(app.getText('Part of your data is damaged')).toBeVisible();
 
   const file = await captureSharedFile(page, app.getControl(/^Save what is readable/));
-  await pickFile(page, app.getControl(/^Restore from a file/), file);
+  await pickFile(page, app.getControl(/^Restore a backup/), file);
   await app.tapButton('Replace and restore');
 
   await expect(app.getControl(/^3 of 14 cans/)).toBeVisible();

@@ -5,7 +5,11 @@ import Svg, { Circle } from 'react-native-svg';
 
 export function WatchText({ size = 13, isHeavy = false, color, children }) {
   const fontFamily = isHeavy ? 'Figtree_800ExtraBold' : 'Figtree_600SemiBold';
-  return <Text style={[styles.text, { fontFamily, fontSize: size, color }]}>{children}</Text>;
+  return (
+    <Text numberOfLines={2} style={[styles.text, { fontFamily, fontSize: size, color }]}>
+      {children}
+    </Text>
+  );
 }
 
 export function WatchButton({ title, label = title, icon, isPrimary = false, colors, onPress }) {

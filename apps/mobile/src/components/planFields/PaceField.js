@@ -15,7 +15,7 @@ export function PaceField({ value, countWeeks, onChange }) {
 
   function describePace(paceFactor) {
     const duration = formatCount(countWeeks(paceFactor), 'week');
-    return `${Math.round(paceFactor * 100)}% less each week · ${duration}`;
+    return `${Math.round(paceFactor * 100)}% less a week · ${duration}`;
   }
 
   return (

@@ -47,7 +47,7 @@ export function LockedCoach() {
           </AppText>
         </Column>
         <ExampleExchange />
-        <Button label="Unlock with Plus" icon="sparkles" onPress={() => runWithPlus()} />
+        <Button label="See Dwindle Plus" onPress={() => runWithPlus()} />
         {hasMessages && <Note>Your chat is kept on this phone for when you come back.</Note>}
       </Card>
       <LocalSupport />

@@ -57,5 +57,5 @@ export function OwnDrinksScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...screenContentStyle, gap: spacing.sm },
+  content: { ...screenContentStyle, gap: spacing.md },
 });

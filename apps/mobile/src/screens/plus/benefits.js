@@ -9,7 +9,7 @@ const BENEFITS = [
   {
     feature: 'analytics',
     icon: 'analytics-outline',
-    title: 'Trigger analytics',
+    title: 'Trigger Analytics',
     summary: 'Your week, hour by hour',
     headline: 'See your cravings coming',
   },

@@ -80,7 +80,7 @@ export function RecoveryScreen() {
         />
         <ListRow
           icon="folder-open-outline"
-          title="Restore from a file"
+          title="Restore a backup"
           subtitle="You see what is in it first"
           onPress={startRestore}
         />

@@ -1,13 +1,13 @@
 import { countIncrements } from '@dwindle/taper';
 
 import { AmountField } from '../../components/AmountField';
-import { Note } from '../../components/common';
+import { AppText, Card, Note } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
 
 /** `form` is the result of `useGoalForm`; `availableAmount` is what the goal holds once saved. */
 export function GoalAmountField({ form, availableAmount }) {
-  const { pricePerCan } = useProgress();
+  const { plan, pricePerCan } = useProgress();
   const { formatCans, formatMoney } = useFormat();
   const { control, targetAmount, amountRules } = form;
 
@@ -18,13 +18,14 @@ export function GoalAmountField({ form, availableAmount }) {
   }
 
   return (
-    <>
+    <Card>
       <AmountField
         control={control}
         name="amountText"
         label="How much is it?"
         rules={amountRules}
         getHint={describeTarget}
+        trailing={<AppText tone="softInk">{plan.currency}</AppText>}
       />
       {targetAmount !== null && targetAmount <= availableAmount && (
         <Note icon="checkmark-circle-outline">
@@ -32,6 +33,6 @@ export function GoalAmountField({ form, availableAmount }) {
           save it.
         </Note>
       )}
-    </>
+    </Card>
   );
 }

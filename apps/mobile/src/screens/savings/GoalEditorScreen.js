@@ -2,7 +2,7 @@ import { deriveGoals, forecastActiveGoal, isGoalCompleted } from '@dwindle/taper
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Button, ListCard, Screen, ScreenHeader, SwitchRow } from '../../components/common';
+import { Button, Card, ListCard, Screen, ScreenHeader, SwitchRow } from '../../components/common';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormat } from '../../hooks/useFormat';
 import { useGoals } from '../../hooks/useGoals';
@@ -69,7 +69,9 @@ export function GoalEditorScreen({ navigation, route }) {
       header={<ScreenHeader title={goal ? 'Edit goal' : 'New goal'} onClose={navigation.goBack} />}
       footer={<Button label="Save goal" onPress={() => form.submitForm(saveAndClose)} />}
     >
-      <GoalNameField form={form} />
+      <Card>
+        <GoalNameField form={form} />
+      </Card>
       {!isCompleted && <GoalAmountField form={form} availableAmount={availableAmount} />}
       <GoalPhotoField control={form.control} />
       {isActive && form.targetAmount !== null && (
@@ -79,7 +81,12 @@ export function GoalEditorScreen({ navigation, route }) {
         <ActivationField control={form.control} activeGoal={allocation.activeGoal} />
       )}
       {goal && !isCompleted && (
-        <Button label="Delete goal" variant="plain" onPress={deleteAndClose} />
+        <Button
+          label="Delete goal"
+          icon="trash-outline"
+          variant="danger"
+          onPress={deleteAndClose}
+        />
       )}
     </Screen>
   );

@@ -32,7 +32,12 @@ export function GoalSheet({ goal, onClose }) {
   const footer = isReadOnly ? (
     <>
       <Button label="See Dwindle Plus" onPress={() => onClose('unlock')} />
-      <Button label="Delete goal" variant="plain" onPress={() => onClose('delete')} />
+      <Button
+        label="Delete goal"
+        icon="trash-outline"
+        variant="danger"
+        onPress={() => onClose('delete')}
+      />
     </>
   ) : (
     <>

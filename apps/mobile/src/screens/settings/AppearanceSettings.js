@@ -35,7 +35,7 @@ export function AppearanceSettings() {
       <ListCard>
         <SwitchRow
           icon="pulse-outline"
-          title="Haptics"
+          title="Vibration"
           subtitle="On taps and while you breathe"
           isOn={settings.haptics}
           onChange={haptics => commit(updateSettings, { haptics })}

@@ -21,7 +21,7 @@ export function DeleteAllSheet({ onClose }) {
         variant="danger"
         onPress={() => onClose(true)}
       />
-      <Button label="Cancel" variant="plain" onPress={() => onClose(false)} />
+      <Button label="Cancel" variant="secondary" onPress={() => onClose(false)} />
     </>
   );
 

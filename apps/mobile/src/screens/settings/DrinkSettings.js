@@ -17,7 +17,7 @@ export function DrinkSettings() {
       <ListCard>
         <ListRow
           icon="create-outline"
-          title="Your own drinks"
+          title="Your drinks"
           onPress={() => navigation.navigate('OwnDrinks')}
         />
         <ListRow

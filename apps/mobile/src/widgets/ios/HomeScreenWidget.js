@@ -43,7 +43,7 @@ export function HomeScreenWidget({ content, palettes }, environment) {
           font({ size, weight, design: 'rounded' }),
           foregroundStyle(getInk(color)),
           lineLimit(1),
-          minimumScaleFactor(0.6),
+          minimumScaleFactor(0.5),
         ]}
       >
         {text}
