@@ -27,12 +27,13 @@ test('editing the portion rescales the caffeine', async ({ app }) => {
   await expect(app.getControl(/08:40 · ¾ can · 120 mg/)).toBeVisible();
 });
 
-test('a trigger can be added later', async ({ app }) => {
+test('a trigger can be added later', async ({ app, page }) => {
   await openLatestLog(app, ONE_CAN_TODAY);
   await app.selectOption('Boredom');
   await app.tapButton('Save changes');
 
   await expect(app.getControl(/160 mg Boredom/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('with a day that starts at 06:00, a log moved to 02:00 stays on the chosen day', async ({

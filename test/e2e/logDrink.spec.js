@@ -59,6 +59,8 @@ test('a search without results leads to the form with the name filled in', async
   page,
 }) => {
   await app.fillField('Search drinks', 'Quokka Fizz');
+  await expect(app.getControl('Add this drink')).toBeVisible();
+  await expectAccessible(page);
   await app.tapButton('Add this drink');
 
   await expect(app.getControl('Name', 'textbox')).toHaveValue('Quokka Fizz');
@@ -80,6 +82,7 @@ test('a size in fluid ounces, with a decimal comma, is stored in ml', async ({ a
   await saveDrinkForm(app, { Name: 'Quokka Fizz', Size: '8,4', Caffeine: '80' });
 
   await expect(getPortionPicker(page)).toContainText('248 ml · 80 mg');
+  await expectAccessible(page);
 });
 
 test('each invalid field has its own message', async ({ app, page }) => {
@@ -91,6 +94,7 @@ test('each invalid field has its own message', async ({ app, page }) => {
     'Enter at least 50.',
     'Enter at most 500.',
   ]);
+  await expectAccessible(page);
 });
 
 test('a can’s caffeine entered per 100 ml is refused until the unit changes', async ({
@@ -107,11 +111,12 @@ test('a can’s caffeine entered per 100 ml is refused until the unit changes', 
   await expect(app.getText('One can: 500 ml · 160 mg')).toBeVisible();
 });
 
-test('leaving a form with typed text asks first', async ({ app }) => {
+test('leaving a form with typed text asks first', async ({ app, page }) => {
   await app.tapButton('Custom drink');
   await app.fillField('Name', 'Quokka Fizz');
 
   await app.tapButton('Back');
+  await expectAccessible(page);
   await app.tapButton('Keep editing');
 
   await expect(app.getControl('Name', 'textbox')).toHaveValue('Quokka Fizz');

@@ -63,11 +63,12 @@ test('reaching zero is celebrated, and Today then leads with days free', async (
   await expect(app.getControl(/^6 days free/)).toBeVisible();
 });
 
-test('a tip says when fewer cans brought more caffeine', async ({ app }) => {
+test('a tip says when fewer cans brought more caffeine', async ({ app, page }) => {
   const drinkLogs = [...createLogs(FIRST_DAY, 14, 80), ...createLogs(SECOND_WEEK_DAY, 11, 160)];
   await app.launch({ sample: { dayCount: 14, drinks: [DRINK], drinkLogs } });
 
   await expect(app.getControl('Fewer cans, more caffeine', 'region')).toContainText(
     'from 14 cans to 11, but your caffeine rose from 1,120 mg to 1,760 mg'
   );
+  await expectAccessible(page);
 });

@@ -30,13 +30,17 @@ test('the Paywall states the price, the trial and the renewal', async ({ app, pa
   await expectAccessible(page);
 });
 
-test('starting the trial closes the Paywall and applies the chosen theme', async ({ app }) => {
+test('starting the trial closes the Paywall and applies the chosen theme', async ({
+  app,
+  page,
+}) => {
   await openPaywall(app);
 
   await app.tapButton(TRIAL_BUTTON);
 
   await expect(app.getText('Your free trial is on')).toBeVisible();
   await expectTheme(app, 'Lagoon');
+  await expectAccessible(page);
 });
 
 test('a choice abandoned at the Paywall is not applied by a later trial', async ({ app }) => {
@@ -97,9 +101,10 @@ test('an account with no trial is told so, and is charged only after Subscribe',
   await expect(app.getText('Plus is on')).toBeVisible();
 });
 
-test('offline the Paywall shows no price, and loads it on reconnection', async ({ app }) => {
+test('offline the Paywall shows no price, and loads it on reconnection', async ({ app, page }) => {
   await openPaywall(app, { isOffline: true });
   await expect(app.getText('Could not reach the App Store')).toBeVisible();
+  await expectAccessible(page);
   await expect(app.getControl(TRIAL_BUTTON)).toBeHidden();
 
   await app.setDevValue('isOffline', false);
@@ -178,8 +183,9 @@ test('the Paywall links to the terms', async ({ app, page }) => {
   await expectAccessible(page);
 });
 
-test('the Paywall links to the privacy policy', async ({ app }) => {
+test('the Paywall links to the privacy policy', async ({ app, page }) => {
   await openPaywall(app);
   await app.tapButton('Privacy');
   await expect(app.getControl('Privacy policy', 'heading')).toBeVisible();
+  await expectAccessible(page);
 });

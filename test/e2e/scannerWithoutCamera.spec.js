@@ -34,11 +34,12 @@ test('the camera is explained before its permission is requested', async ({ app,
   await expectAccessible(page);
 });
 
-test('a device without a camera says so', async ({ app, context }) => {
+test('a device without a camera says so', async ({ app, context, page }) => {
   await context.grantPermissions(['camera']);
   await app.tapButton('Scan a barcode');
 
   await expect(app.getText('No camera available')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('typed digits with a wrong check digit get a hint, and can be saved', async ({

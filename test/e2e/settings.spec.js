@@ -91,13 +91,14 @@ test('the bedtime is used by the estimate on Today', async ({ app, page }) => {
   await expect(app.getText(/21:30 bedtime/)).toBeVisible();
 });
 
-test('the dark appearance survives a relaunch', async ({ app }) => {
+test('the dark appearance survives a relaunch', async ({ app, page }) => {
   await openSettings(app);
 
   await app.selectOption('Dark');
   await app.relaunch();
 
   await expect(app.getControl('Today', 'heading')).toHaveCSS('color', 'rgb(255, 244, 234)');
+  await expectAccessible(page);
 });
 
 test('Settings, its sheets and About are accessible', async ({ app, page }) => {
