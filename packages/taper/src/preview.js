@@ -1,28 +1,27 @@
-import { addDays, DAYS_PER_WEEK, DAYS_PER_YEAR } from './days.js';
+import { DAYS_PER_WEEK, DAYS_PER_YEAR } from './days.js';
 import { roundMoney } from './prices.js';
-import { weeklyQuotas } from './quotas.js';
-import { deriveWeeks } from './weeks.js';
+import { deriveProgress } from './progress.js';
+import { deriveWeeks, getFinishWeek, listPlannedWeeks } from './weeks.js';
 
 /**
- * Projects a new plan, assuming that each quota is used exactly. `finishDate` is the first day at
- * the target, `savedDuringTaper` the money saved before it, and `savedPerYear` that of a year after it.
+ * Projects a new plan, assuming that each remaining quota is used exactly. `finishDate` is the first
+ * day at the target, `savedDuringTaper` the money saved before it, and `savedPerYear` that of a year
+ * after it. For a plan that starts before `today`, `records` has the usage since then.
  */
-export function previewPlan(plan) {
-  const { baselinePerWeek, pricePerCan, startDate } = plan;
-  const weeks = weeklyQuotas(plan).map((quota, index) => ({
-    index,
-    startDate: addDays(startDate, index * DAYS_PER_WEEK),
-    quota,
-  }));
-  const targetWeek = weeks.at(-1);
+export function previewPlan(plan, records = { drinkLogs: [], skips: [] }, today = plan.startDate) {
+  const { baselinePerWeek, pricePerCan } = plan;
+  const progress = deriveProgress({ ...records, plan }, today);
+  const targetWeek = getFinishWeek(progress);
+  const weeks = listPlannedWeeks(progress).slice(0, targetWeek.index + 1);
   const cansDuringTaper = weeks
     .slice(0, -1)
-    .reduce((total, week) => total + baselinePerWeek - week.quota, 0);
+    .map(week => (week.index < progress.currentWeek.index ? week.used : week.quota))
+    .reduce((total, usage) => total + baselinePerWeek - usage, 0);
   const cansPerYear = ((baselinePerWeek - targetWeek.quota) * DAYS_PER_YEAR) / DAYS_PER_WEEK;
   return {
     weeks,
     finishDate: targetWeek.startDate,
-    savedDuringTaper: roundMoney(cansDuringTaper * pricePerCan),
+    savedDuringTaper: roundMoney(Math.max(0, cansDuringTaper) * pricePerCan),
     savedPerYear: roundMoney(cansPerYear * pricePerCan),
   };
 }

@@ -1,7 +1,7 @@
 import { PACE_FACTORS } from '@dwindle/schemas';
 
 import { BASE_PER_WEEK_RANGE, getDailyShare, previewPlan, weeklyQuotas } from '../src/index.js';
-import { getDay, PLAN } from './support/examplePlan.js';
+import { createDailyLogs, getDay, PLAN } from './support/examplePlan.js';
 import { getExactQuota } from './support/referenceProgress.js';
 
 describe('weeklyQuotas', () => {
@@ -64,6 +64,12 @@ describe('previewPlan', () => {
 
   test('stopping saves 357.50 on the way and 1,825 a year after', () => {
     expect(previewPlan(PLAN)).toMatchObject({ savedDuringTaper: 357.5, savedPerYear: 1825 });
+  });
+
+  test('an earlier week over quota delays the finish date by a week', () => {
+    const records = { drinkLogs: createDailyLogs(0, [15]), skips: [] };
+
+    expect(previewPlan(PLAN, records, getDay(10)).finishDate).toBe(getDay(112));
   });
 
   test('a reduce goal saves only the difference from its target', () => {

@@ -25,7 +25,7 @@ export function PaceStep({ step, answers, onChange }) {
       <Card>
         <StepsChart
           steps={quotas.map(quota => ({ quota }))}
-          startCaption="Today"
+          startCaption="Week 0"
           endCaption={`Week ${quotas.length - 1}`}
         />
       </Card>

@@ -1,9 +1,10 @@
 import { previewPlan } from '@dwindle/taper';
+import { useState } from 'react';
 
-import { addFirstPlan, createPlan } from '../../actions/onboarding';
+import { addFirstPlan } from '../../actions/onboarding';
 import { Card, StatTile, StatTileRow } from '../../components/common';
 import { StepsChart } from '../../components/StepsChart';
-import { useStore } from '../../context/StoreContext';
+import { useStore, useStoreState } from '../../context/StoreContext';
 import { useToast } from '../../context/ToastContext';
 import { useToday } from '../../context/TodayContext';
 import { WRITE_FAILED_TOAST } from '../../hooks/useCommit';
@@ -16,19 +17,20 @@ import { StepScreen } from './StepScreen';
 export function PreviewStep({ step, answers }) {
   const store = useStore();
   const { showToast } = useToast();
-  const startDate = useToday();
-  const { formatLongDay, formatNumber } = useFormat();
+  const today = useToday();
+  const { formatLongDay, formatNumber, formatRelativeDay } = useFormat();
   const { formatMoney, formatWholeMoney } = useMoneyFormat(answers.currency);
+  const [id] = useState(createId);
+  const storedRecords = useStoreState(state => state.records);
 
-  const { weeks, finishDate, savedDuringTaper, savedPerYear } = previewPlan(
-    createPlan({ startDate, answers })
-  );
+  const records = addFirstPlan(storedRecords, { id, startDate: today, answers });
+  const { plan } = records;
+  const { weeks, finishDate, savedDuringTaper, savedPerYear } = previewPlan(plan, records, today);
   const target =
     answers.goalType === 'stop' ? 'zero' : `${formatNumber(answers.targetPerWeek)} a week`;
 
   // Not a commit: its optimistic update would unmount Onboarding, and a failure lose the answers.
   function savePlan() {
-    const records = addFirstPlan(store.getState().records, { id: createId(), startDate, answers });
     return store.replaceRecords(records).catch(() => showToast(WRITE_FAILED_TOAST));
   }
 
@@ -40,7 +42,11 @@ export function PreviewStep({ step, answers }) {
       buttonProps={{ label: 'Start my plan', onPress: savePlan }}
     >
       <Card>
-        <StepsChart steps={weeks} startCaption="Today" endCaption={`Week ${weeks.length - 1}`} />
+        <StepsChart
+          steps={weeks}
+          startCaption={formatRelativeDay(plan.startDate)}
+          endCaption={`Week ${weeks.length - 1}`}
+        />
       </Card>
       <StatTileRow>
         <StatTile value={formatMoney(savedDuringTaper)} label="kept on the way" />
