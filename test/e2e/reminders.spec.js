@@ -39,6 +39,25 @@ test('a closed offer does not return', async ({ app }) => {
   await expect(app.getText(OFFER_TITLE)).toBeHidden();
 });
 
+test.describe('with restored reminder settings and no permission yet', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launch({ sample: { dayCount: 3, settings: { notifyCheckIn: true } } });
+  });
+
+  test('accepting the offer schedules only the restored reminders', async ({ app }) => {
+    await app.tapButton('Turn on reminders');
+
+    await pollPendingNotifications(app).toMatchObject([{ id: 'checkIn' }]);
+  });
+
+  test('a closed offer does not return', async ({ app }) => {
+    await app.tapButton('Close this card');
+    await app.relaunch();
+
+    await expect(app.getText('Your reminders are paused')).toBeHidden();
+  });
+});
+
 test('the check-in follows its switch and its time', async ({ app, page }) => {
   await app.launch({ sample: { dayCount: 3 } });
   await app.tapButton('Settings');
