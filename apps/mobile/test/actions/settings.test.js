@@ -1,9 +1,10 @@
-import { deriveProgress } from '@dwindle/taper';
+import { createBackdatedMoment, deriveProgress } from '@dwindle/taper';
 
 import { createSampleRecords } from '../../dev/samples/createSampleRecords';
 import {
   relabelCurrency,
   setDailyLimit,
+  setDayStartHour,
   setPrice,
   updateSettings,
 } from '../../src/actions/settings';
@@ -15,6 +16,29 @@ test('updating one setting keeps the others', () => {
   const { settings } = updateSettings(records, { dayStartHour: 6 }).set;
 
   expect(settings).toEqual({ ...records.settings, dayStartHour: 6 });
+});
+
+describe('a day start of 14:00, chosen at 02:00', () => {
+  const input = { dayStartHour: 14, at: createBackdatedMoment('2027-01-06', '02:00').at };
+
+  test('moves the start date to the previous date on the first day', () => {
+    const sample = createSampleRecords('2027-01-06');
+
+    expect(setDayStartHour(sample, input).set.plan.startDate).toBe('2027-01-05');
+  });
+
+  test('restores the start date when it is set back to midnight', () => {
+    const sample = createSampleRecords('2027-01-06');
+    const changed = setDayStartHour(sample, input).set;
+
+    expect(setDayStartHour(changed, { ...input, dayStartHour: 0 }).set.plan).toEqual(sample.plan);
+  });
+
+  test('keeps the start date on a later day', () => {
+    const sample = createSampleRecords('2027-01-06', { dayCount: 2 });
+
+    expect(setDayStartHour(sample, input).set.plan.startDate).toBe('2027-01-04');
+  });
 });
 
 test('relabelling changes the currency of the plan and of every goal', () => {

@@ -10,8 +10,8 @@ export const GENERAL_TIPS = {
       text: 'Decide now which can you would miss least, and what you will have in its place.',
     },
     {
-      title: 'Get some early daylight.',
-      text: 'Ten minutes outside helps you wake up. Walk part of the way if you can.',
+      title: 'Get some daylight when you wake.',
+      text: 'Ten minutes outside helps you get going. Walk part of the way if you can.',
     },
   ],
   afternoon: [
@@ -34,8 +34,8 @@ export const GENERAL_TIPS = {
       text: 'Put a bottle of water in the fridge tonight, right at the front.',
     },
     {
-      title: 'Protect tonight’s sleep.',
-      text: 'About half of a can’s caffeine may still be with you five hours later. Go caffeine-free from here.',
+      title: 'Protect your sleep.',
+      text: 'About half of a can’s caffeine may still be with you five hours later. Keep the hours before bed caffeine-free.',
     },
     {
       title: 'Find your pattern.',
