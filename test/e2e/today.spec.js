@@ -9,6 +9,21 @@ test('before any log, Today shows the full budget', async ({ app, page }) => {
   await expectAccessible(page);
 });
 
+test('a used-up budget shows when the next week starts, not a daily share', async ({ app }) => {
+  await app.launch({ sample: { dayCount: 2, dailyUsage: [7, 7] } });
+
+  await expect(app.getControl(/None left this week. Next week starts 11 Jan/)).toBeVisible();
+});
+
+test('a new day starts at the top of Today', async ({ app }) => {
+  await app.launch({ sample: { dailyUsage: [7] } });
+  await app.getControl(/08:40/).scrollIntoViewIfNeeded();
+
+  await app.setClock('2027-01-11T12:00:00Z');
+
+  await expect(app.getText('Welcome back')).toBeInViewport();
+});
+
 test('a favourite chip logs one can, which survives a relaunch', async ({ app }) => {
   await app.launch({ sample: {} });
   await app.tapButton(USUAL_CHIP);

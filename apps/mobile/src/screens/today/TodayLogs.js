@@ -8,7 +8,7 @@ import { useProgress } from '../../hooks/useProgress';
 
 export function TodayLogs() {
   const navigation = useNavigation();
-  const { today, slipLogIds } = useProgress();
+  const { today, dayIndex, slipLogIds } = useProgress();
   // After a flight west, a log can be dated after today.
   const logs = useRecords('drinkLogs')
     .filter(log => log.day >= today)
@@ -30,7 +30,11 @@ export function TodayLogs() {
           <ListRow
             icon="sunny-outline"
             title="Nothing so far"
-            subtitle="If you have one, it shows up here."
+            subtitle={
+              dayIndex === 0
+                ? 'Had any earlier today? Log those too.'
+                : 'If you have one, it shows up here.'
+            }
           />
         )}
       </ListCard>

@@ -1,4 +1,5 @@
 import { Screen } from '../../components/common';
+import { useToday } from '../../context/TodayContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { BudgetCard } from './BudgetCard';
 import { CaffeineCard } from './CaffeineCard';
@@ -11,9 +12,11 @@ import { TodayLogs } from './TodayLogs';
 /** In a short window the caffeine card follows the buttons, to keep those in view. */
 export function TodayScreen() {
   const { isShort } = useSizeClass();
+  const today = useToday();
 
   return (
-    <Screen isTab header={<TodayHeader />}>
+    // The key resets the scroll position each day, so that a new card at the top is in view.
+    <Screen key={today} isTab header={<TodayHeader />}>
       <TodayNotice isAboveBudget />
       <BudgetCard />
       {!isShort && <CaffeineCard />}

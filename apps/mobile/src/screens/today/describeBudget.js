@@ -11,11 +11,15 @@ function getStatus({ currentWeek, isAtTarget }) {
   return isAtTarget ? AT_TARGET : ON_BUDGET;
 }
 
-function getDetail(progress, { formatNumber }) {
+function getDetail(progress, { formatDay, formatNumber }) {
   const { currentWeek, nextWeek, plan } = progress;
   if (currentWeek.quota === 0)
     return `You started at ${formatNumber(plan.baselinePerWeek)} a week.`;
   if (isOverQuota(currentWeek)) return `Next week stays at ${formatNumber(nextWeek.quota)}.`;
+  // Any further can is a slip, even one within today's share.
+  if (currentWeek.used === currentWeek.quota) {
+    return `Next week starts ${formatDay(nextWeek.startDate)}.`;
+  }
 
   const { usage, share } = getDaySummary(progress, progress.today);
   const relation = usage > share ? ', above' : ' of';
