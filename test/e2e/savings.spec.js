@@ -114,7 +114,7 @@ test('Savings says why the total fell', async ({ app, page }) => {
   await app.tapButton(/^Log one Monster Original/);
   await app.openTab('Savings');
 
-  await expect(app.getText('Your total went down by £2.50')).toBeVisible();
+  await expect(app.getText('Your total is down by £2.50')).toBeVisible();
   await expect(app.getText('On 6 Jan you had more than your usual 2 cans.')).toBeVisible();
   await expectAccessible(page);
 });

@@ -38,7 +38,7 @@ export function SavingsNotes() {
     <ListCard>
       {decreaseAmount > 0 && (
         <ListRow
-          title={`Your total went down by ${formatters.formatMoney(decreaseAmount)}`}
+          title={`Your total is down by ${formatters.formatMoney(decreaseAmount)}`}
           subtitle={describeCause(decrease.cause, progress, formatters)}
           trailing={
             <IconButton
