@@ -96,7 +96,7 @@ describe('matching', () => {
     expect(isApproximate).toBe(true);
   });
 
-  test.each(['', '  ', '%', 'zzzz', 'homemade mango', 'homemade green tea', 'constructor'])(
+  test.each(['', '  ', '%', 'zzzz', 'riot', 'homemade mango', 'homemade green tea', 'constructor'])(
     '%j finds nothing',
     query => {
       expect(seedIndex.search(query, 'UK')).toEqual([]);

@@ -39,7 +39,7 @@ export const TRANSLATIONS = {
   pomegranate: ['granatapfel', 'granaattiomena', 'granateple'],
   purple: ['lila', 'violetti', 'lilla'],
   raspberry: ['himbeere', 'vadelma', 'bringebaer'],
-  red: ['rot', 'rote', 'punainen', 'rod'],
+  red: ['rot', 'rote', 'rotes', 'punainen', 'rod', 'rode'],
   sour: ['sauer', 'saure', 'kirpea', 'sur'],
   spring: ['fruhling', 'kevat', 'var'],
   strawberry: ['erdbeere', 'mansikka', 'jordbaer'],
@@ -47,7 +47,7 @@ export const TRANSLATIONS = {
   summer: ['sommer', 'kesa'],
   tea: ['tee'],
   watermelon: ['wassermelone', 'vesimeloni', 'vannmelon'],
-  white: ['weiss', 'valkoinen', 'hvit'],
+  white: ['weiss', 'valkoinen', 'hvit', 'hvite'],
   winter: ['talvi', 'vinter'],
-  yellow: ['gelb', 'gelbe', 'keltainen', 'gul'],
+  yellow: ['gelb', 'gelbe', 'keltainen', 'gul', 'gule'],
 };

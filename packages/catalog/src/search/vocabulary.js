@@ -24,7 +24,6 @@ export const STOP_WORDS = new Set([
 ]);
 
 const MIN_STOP_WORD_PREFIX_LENGTH = 3;
-const MIN_COMPOUND_PART_LENGTH = 5;
 
 export function isStopWordPrefix(text) {
   return (
@@ -40,6 +39,10 @@ export const PLAIN_NAME = 'original';
 export function isOptionalWord(word) {
   return word === PLAIN_NAME || STOP_WORDS.has(word);
 }
+
+const MIN_COMPOUND_PART_LENGTH = 5;
+// Shorter words are too often one edit from a translation: "riot" and "rot".
+const MIN_FUZZY_SYNONYM_LENGTH = 6;
 
 // Folded terms. A term of two words is written without the space.
 const SYNONYM_GROUPS = [
@@ -81,9 +84,10 @@ export function listSuffixSynonyms(text) {
 
 /** Like `listSynonyms`, for a `text` that is unfinished, misspelled or inflected. */
 export function listFuzzySynonyms(text, maxEditDistance) {
+  const editDistance = text.length < MIN_FUZZY_SYNONYM_LENGTH ? 0 : maxEditDistance;
   const similarTerms = [
     ...SYNONYMS_BY_TERM.atPrefix(text).keys(),
-    ...SYNONYMS_BY_TERM.fuzzyGet(text, maxEditDistance).keys(),
+    ...SYNONYMS_BY_TERM.fuzzyGet(text, editDistance).keys(),
   ];
   return [...new Set(similarTerms.flatMap(listSynonyms))];
 }
