@@ -1,4 +1,3 @@
-import { createStore } from '../../src/storage';
 import { format } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -10,6 +9,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { storeSample } from '../../dev/samples/storeSample';
 import '../../src/index';
 import { createClock } from '../../src/services/clock';
+import { loadStore } from '../support/store';
 
 // The real adapters run; only the native modules beneath them are mocks.
 jest.mock('expo', () => ({
@@ -94,8 +94,7 @@ export async function launchApp(sample) {
 
 /** Caches an active subscription, which stays in force because the billing module is absent. */
 export async function storeSubscription() {
-  const store = createStore(AsyncStorage);
-  await store.load();
+  const store = await loadStore(AsyncStorage);
   await store.setDeviceValue('subscription', { state: 'active' });
 }
 

@@ -1,31 +1,15 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { ServicesContext } from '../../src/context/ServicesContext';
-import { StoreProvider } from '../../src/context/StoreContext';
-import { ThemeProvider } from '../../src/context/ThemeContext';
-import { ToastProvider } from '../../src/context/ToastContext';
 import { BreathingStep } from '../../src/screens/craving/BreathingStep';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { TestProviders } from '../support/TestProviders';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
-const services = {
-  storage: createMemoryStorage(),
-  haptics: { playFeedback: () => {} },
-  screenReader: { announceText: jest.fn() },
-};
+const services = { screenReader: { announceText: jest.fn() } };
 
 function Providers({ children }) {
-  return (
-    <ServicesContext value={services}>
-      <StoreProvider>
-        <ThemeProvider>
-          <ToastProvider>{children}</ToastProvider>
-        </ThemeProvider>
-      </StoreProvider>
-    </ServicesContext>
-  );
+  return <TestProviders services={services}>{children}</TestProviders>;
 }
 
 beforeEach(() => jest.clearAllMocks());

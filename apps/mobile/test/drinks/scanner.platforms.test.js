@@ -1,19 +1,12 @@
-import { createScreenReaderStandIn } from '../../dev/standIns/device';
-import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { View } from 'react-native';
 
 import { OverlayHost } from '../../src/components/OverlayHost';
-import { ServicesContext } from '../../src/context/ServicesContext';
-import { SheetProvider } from '../../src/context/SheetContext';
-import { StoreProvider, useStoreState } from '../../src/context/StoreContext';
-import { ThemeProvider } from '../../src/context/ThemeContext';
-import { ToastProvider } from '../../src/context/ToastContext';
-import { TodayProvider } from '../../src/context/TodayContext';
 import { drinkRoutes } from '../../src/screens/drinks/routes';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { TestProviders } from '../support/TestProviders';
 import { createPlannedStore, MONSTER, saveOwnDrink, TODAY, UNKNOWN_BARCODE } from './helpers';
 
 jest.mock('expo-camera', () => ({
@@ -36,47 +29,31 @@ beforeEach(async () => {
     catalog: { findByBarcode: jest.fn().mockResolvedValue(null) },
     clock: { getNow: () => new Date(`${TODAY}T12:00:00Z`), subscribe: () => () => {} },
     haptics: { playFeedback: jest.fn() },
-    locale: { languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP', uses24HourClock: true },
     network: { isOnline: () => true },
-    screenReader: createScreenReaderStandIn(),
     storage: createMemoryStorage(),
   };
   store = await createPlannedStore(services.storage);
 });
 
 function DrinkScreens() {
-  const isReady = useStoreState(state => state.status === 'ready');
-  if (!isReady) return null;
   return (
-    <NavigationContainer initialState={INITIAL_STATE}>
-      <ToastProvider>
-        <SheetProvider>
-          <OverlayHost>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Tabs" component={View} />
-              {drinkRoutes.map(route => (
-                <Stack.Screen key={route.name} {...route} />
-              ))}
-            </Stack.Navigator>
-          </OverlayHost>
-        </SheetProvider>
-      </ToastProvider>
-    </NavigationContainer>
+    <OverlayHost>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={View} />
+        {drinkRoutes.map(route => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+    </OverlayHost>
   );
 }
 
 /** Opens the scanner, and has the camera report `data` five times in one tick. */
 async function scanFiveTimes(data, type = 'ean13') {
   render(
-    <ServicesContext value={services}>
-      <StoreProvider>
-        <TodayProvider>
-          <ThemeProvider>
-            <DrinkScreens />
-          </ThemeProvider>
-        </TodayProvider>
-      </StoreProvider>
-    </ServicesContext>
+    <TestProviders services={services} navigationState={INITIAL_STATE}>
+      <DrinkScreens />
+    </TestProviders>
   );
   await screen.findByText('Point at the barcode', {}, { timeout: 30_000 });
   const { onBarcodeScanned } = screen.UNSAFE_getByType(CameraView).props;

@@ -38,10 +38,10 @@ test('the state is read at launch', async () => {
 });
 
 test('the state is read again on return', async () => {
-  const { store, returnToApp } = await launchApp();
+  const { store, emitAppState } = await launchApp();
   billing.state.mockResolvedValue('expired');
 
-  await returnToApp();
+  await emitAppState('active');
 
   expect(getSubscriptionState(store)).toBe('expired');
 });
@@ -75,11 +75,11 @@ test('the last known state is retained on a launch where billing rejects', async
 });
 
 test('a lapse reported while offline is ignored', async () => {
-  const { store, returnToApp } = await launchApp();
+  const { store, emitAppState } = await launchApp();
   network.isOnline.mockReturnValue(false);
   billing.state.mockResolvedValue('expired');
 
-  await returnToApp();
+  await emitAppState('active');
 
   expect(getSubscriptionState(store)).toBe('active');
 });

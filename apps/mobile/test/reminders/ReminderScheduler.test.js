@@ -96,11 +96,11 @@ test('a launch never requests permission', async () => {
 test('permission granted in system settings schedules the reminders on return', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue(DENIED_RESPONSE);
   await storePlan(BOTH_REMINDERS);
-  const { returnToApp } = await launchApp();
+  const { emitAppState } = await launchApp();
   expect(await listTriggers()).toEqual([]);
 
   Notifications.getPermissionsAsync.mockResolvedValue(GRANTED_RESPONSE);
-  await returnToApp();
+  await emitAppState('active');
 
   expect(await listTriggers()).toMatchObject([{ type: 'daily' }, { type: 'date' }]);
 });

@@ -3,30 +3,19 @@ import { BADGE_DAYS } from '@dwindle/taper';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Medal } from '../../src/components/medal/Medal';
-import { ServicesContext } from '../../src/context/ServicesContext';
-import { StoreProvider } from '../../src/context/StoreContext';
-import { ThemeProvider } from '../../src/context/ThemeContext';
 import { CaffeineChart } from '../../src/screens/stats/caffeine/CaffeineChart';
-import { createMemoryStorage } from '../support/memoryStorage';
 import { actAndSettle } from '../support/renderEffect';
-
-const LOCALE = { languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP' };
+import { TestProviders } from '../support/TestProviders';
 
 jest.useFakeTimers();
 
-async function renderWithTheme(element) {
-  render(
-    <ServicesContext value={{ storage: createMemoryStorage(), locale: LOCALE }}>
-      <StoreProvider>
-        <ThemeProvider>{element}</ThemeProvider>
-      </StoreProvider>
-    </ServicesContext>
-  );
+async function renderWithProviders(element) {
+  render(<TestProviders>{element}</TestProviders>);
   await actAndSettle();
 }
 
 test.each(BADGE_DAYS)('the rim of the %d-day medal refers to its gradient', async days => {
-  await renderWithTheme(<Medal days={days} size={104} />);
+  await renderWithProviders(<Medal days={days} size={104} />);
 
   const { name } = screen.root.findByType('RNSVGLinearGradient').props;
   expect(screen.root.findAll(node => node.props.fill?.brushRef === name)).not.toHaveLength(0);
@@ -37,7 +26,7 @@ test('a bar of exactly the limit ends on the limit line', async () => {
     { key: 'full', label: 'Mon', caffeineMg: 400, level: 'amber', isEstimate: false },
     { key: 'empty', label: 'Tue', caffeineMg: 0, level: 'green', isEstimate: false },
   ];
-  await renderWithTheme(<CaffeineChart bars={bars} limitMg={400} summary="Caffeine" />);
+  await renderWithProviders(<CaffeineChart bars={bars} limitMg={400} summary="Caffeine" />);
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 358 } } });
 
   const limitY = screen.getByTestId('caffeine-limit').props.y1;

@@ -2,12 +2,11 @@ import { addDays, deriveProgress } from '@dwindle/taper';
 
 import { createSampleRecords } from '../../dev/samples/createSampleRecords';
 import { createFormatters } from '../../src/utils/format';
+import { UK_LOCALE } from '../support/locale';
 
 export const TODAY = '2027-01-20';
 
-const LOCALE = { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true };
-
-export const FORMATTERS = createFormatters(LOCALE, 'GBP', TODAY);
+export const FORMATTERS = createFormatters(UK_LOCALE, 'GBP', TODAY);
 
 export function deriveSampleProgress(sampleOptions) {
   return deriveProgress(createSampleRecords(TODAY, sampleOptions), TODAY);

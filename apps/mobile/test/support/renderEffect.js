@@ -1,11 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { ServicesContext } from '../../src/context/ServicesContext';
-import { StoreProvider, useStore, useStoreState } from '../../src/context/StoreContext';
-import { TodayProvider } from '../../src/context/TodayContext';
-import { createClock } from '../../src/services/clock';
+import { useStore } from '../../src/context/StoreContext';
+import { TestProviders } from './TestProviders';
 
 const SETTLE_DURATION_MS = 10;
 // The store loads, then a query resolves, then the effect's own request does.
@@ -21,7 +18,7 @@ export async function actAndSettle(callback = () => {}) {
 
 /**
  * Mounts the component `Effect` as a launch of the app does, over `services.storage`.
- * Resolves with `{ store, unmount, returnToApp }`.
+ * Resolves with `{ store, unmount, emitAppState }`.
  */
 export async function renderEffect(Effect, services) {
   const appStateListeners = new Set();
@@ -29,25 +26,13 @@ export async function renderEffect(Effect, services) {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
-  const allServices = { clock: createClock(), ...services };
-  const queryClient = new QueryClient();
-
-  function ReadyEffect() {
-    return useStoreState(state => state.status === 'ready') && <Effect />;
-  }
 
   function Providers({ children }) {
     return (
-      <ServicesContext value={allServices}>
-        <QueryClientProvider client={queryClient}>
-          <StoreProvider>
-            <TodayProvider>
-              <ReadyEffect />
-              {children}
-            </TodayProvider>
-          </StoreProvider>
-        </QueryClientProvider>
-      </ServicesContext>
+      <TestProviders services={services}>
+        <Effect />
+        {children}
+      </TestProviders>
     );
   }
 
@@ -56,7 +41,7 @@ export async function renderEffect(Effect, services) {
   return {
     store: result.current,
     unmount,
-    returnToApp: () =>
-      actAndSettle(() => appStateListeners.forEach(listener => listener('active'))),
+    emitAppState: state =>
+      actAndSettle(() => appStateListeners.forEach(listener => listener(state))),
   };
 }

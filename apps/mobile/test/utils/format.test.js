@@ -1,23 +1,23 @@
 import { createFormatters } from '../../src/utils/format';
+import { UK_LOCALE } from '../support/locale';
 
 const TODAY = '2027-01-06';
-const BRITISH = { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true };
-const AMERICAN = { languageTag: 'en-US', regionCode: 'US', uses24HourClock: false };
-const GERMAN = { languageTag: 'de-DE', regionCode: 'DE', uses24HourClock: true };
+const US_LOCALE = { languageTag: 'en-US', regionCode: 'US', uses24HourClock: false };
+const GERMAN_LOCALE = { languageTag: 'de-DE', regionCode: 'DE', uses24HourClock: true };
 
-const britishFormatters = createFormatters(BRITISH, 'GBP', TODAY);
-const americanFormatters = createFormatters(AMERICAN, 'USD', TODAY);
+const britishFormatters = createFormatters(UK_LOCALE, 'GBP', TODAY);
+const americanFormatters = createFormatters(US_LOCALE, 'USD', TODAY);
 
 test.each([
   ['USD', 10, '$10.00'],
   ['JPY', 840, '¥840'],
   ['BHD', 3, 'BHD\u00a03.000'],
 ])('%s amounts have the decimals of that currency', (currency, amount, expected) => {
-  expect(createFormatters(AMERICAN, currency, TODAY).formatMoney(amount)).toBe(expected);
+  expect(createFormatters(US_LOCALE, currency, TODAY).formatMoney(amount)).toBe(expected);
 });
 
 test('cans use the decimal separator of the locale', () => {
-  expect(createFormatters(GERMAN, 'EUR', TODAY).formatCans(5.5)).toBe('5,5 cans');
+  expect(createFormatters(GERMAN_LOCALE, 'EUR', TODAY).formatCans(5.5)).toBe('5,5 cans');
 });
 
 test.each([

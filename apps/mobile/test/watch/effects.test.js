@@ -1,18 +1,11 @@
-import { createScreenReaderStandIn } from '../../dev/standIns/device';
-import { NavigationContainer } from '@react-navigation/native';
-import { act, renderHook } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { act } from '@testing-library/react-native';
 
-import { ServicesContext } from '../../src/context/ServicesContext';
-import { SheetProvider } from '../../src/context/SheetContext';
-import { StoreProvider, useStore, useStoreState } from '../../src/context/StoreContext';
-import { ToastProvider } from '../../src/context/ToastContext';
-import { TodayProvider } from '../../src/context/TodayContext';
 import { SnapshotPublisher } from '../../src/effects/SnapshotPublisher';
 import { WatchInbox } from '../../src/effects/WatchInbox';
 import { createEmptyRecords, createStore } from '../../src/storage';
 import { createFaultyStorage } from '../support/faultyStorage';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { renderEffect } from '../support/renderEffect';
 import { createExampleRecords, createExampleTimelines, TODAY } from '../widgets/exampleRecords';
 import batch from './examples/batch.json';
 import emptyState from './examples/emptyState.json';
@@ -23,16 +16,11 @@ const ONE_CAN_JSON = JSON.stringify({
 });
 
 function Effects() {
-  if (useStoreState(state => state.status) !== 'ready') return null;
   return (
-    <NavigationContainer>
-      <ToastProvider>
-        <SheetProvider>
-          <WatchInbox />
-          <SnapshotPublisher />
-        </SheetProvider>
-      </ToastProvider>
-    </NavigationContainer>
+    <>
+      <WatchInbox />
+      <SnapshotPublisher />
+    </>
   );
 }
 
@@ -45,36 +33,14 @@ async function launchEffects() {
   await createStore(storage).replaceRecords(createExampleRecords());
   const watch = { sendState: jest.fn(), subscribe: jest.fn() };
   const widgets = { publishTimelines: jest.fn() };
-  const clock = { getNow: () => new Date(`${TODAY}T12:00`), subscribe: () => () => {} };
-  const locale = { languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP' };
-  const services = {
-    storage,
-    watch,
-    screenReader: createScreenReaderStandIn(),
-    widgets,
-    clock,
-    locale,
-  };
-
-  const { result } = renderHook(useStore, {
-    wrapper: ({ children }) => (
-      <ServicesContext value={services}>
-        <StoreProvider>
-          <TodayProvider>
-            <Effects />
-            {children}
-          </TodayProvider>
-        </StoreProvider>
-      </ServicesContext>
-    ),
-  });
-  await act(() => result.current.load());
+  const { store, emitAppState } = await renderEffect(Effects, { storage, watch, widgets });
   await waitForPublication();
 
   return {
     storage,
     widgets,
-    store: result.current,
+    store,
+    emitAppState,
     sendFromWatch: json => act(async () => watch.subscribe.mock.lastCall[0](json)),
     getWatchState: () => JSON.parse(watch.sendState.mock.lastCall[0]),
   };
@@ -85,7 +51,7 @@ function summarizeState({ confirmedIds, plan }) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: new Date(`${TODAY}T12:00`) });
 });
 
 test('a stored action is confirmed in the same state that counts it', async () => {
@@ -121,10 +87,10 @@ test('an action whose write fails is confirmed only after the watch resends it',
 });
 
 test('leaving the app publishes without waiting for the debounce', async () => {
-  const { sendFromWatch, getWatchState } = await launchEffects();
+  const { emitAppState, sendFromWatch, getWatchState } = await launchEffects();
   await sendFromWatch(ONE_CAN_JSON);
 
-  await act(async () => AppState.addEventListener.mock.lastCall[1]('background'));
+  await emitAppState('background');
 
   expect(getWatchState().confirmedIds).toEqual(['can']);
 });

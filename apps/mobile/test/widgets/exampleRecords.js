@@ -5,6 +5,7 @@ import { createEmptyRecords } from '../../src/storage';
 import { THEMES } from '../../src/styles';
 import { createFormatters } from '../../src/utils/format';
 import { createWidgetTimelines } from '../../src/widgets/timelines';
+import { UK_LOCALE } from '../support/locale';
 
 export const TODAY = '2027-01-18';
 
@@ -66,7 +67,7 @@ export function createExampleTimelines({
   today = TODAY,
   canUsePlusWidgets = true,
 } = {}) {
-  const format = createFormatters({ languageTag: 'en-GB', regionCode: 'GB' }, 'GBP', today);
+  const format = createFormatters(UK_LOCALE, 'GBP', today);
   return createWidgetTimelines(createSnapshot(records, today, THEMES.peach), {
     format,
     canUsePlusWidgets,
