@@ -30,21 +30,21 @@ export function SnapshotPublisher() {
   const store = useStore();
   const records = useStoreState(state => state.records);
   const today = useToday();
-  const format = useFormat();
+  const formatters = useFormat();
   const { canUsePlusWidgets, themeId } = useEntitlements();
 
   const publishSnapshot = useCallback(async () => {
     try {
       const storedRecords = await readStoredRecords(store);
       const snapshot = createSnapshot(storedRecords, today, THEMES[themeId]);
-      watch.sendState(serializeWatchState(snapshot, storedRecords, format));
+      watch.sendState(serializeWatchState(snapshot, storedRecords, formatters));
       await widgets.publishTimelines(
-        createWidgetTimelines(snapshot, { format, canUsePlusWidgets })
+        createWidgetTimelines(snapshot, { formatters, canUsePlusWidgets })
       );
     } catch {
       // The records are unaffected, and the next change or launch publishes again.
     }
-  }, [store, today, themeId, watch, widgets, format, canUsePlusWidgets]);
+  }, [store, today, themeId, watch, widgets, formatters, canUsePlusWidgets]);
 
   useEffect(() => {
     const timeoutId = setTimeout(publishSnapshot, DEBOUNCE_MS);

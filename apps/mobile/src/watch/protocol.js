@@ -32,17 +32,17 @@ function pickColors({ backdrop, action, onAction, card, line, ink, softInk, link
   return { backdrop, action, onAction, card, line, ink, softInk, link, green: green.fill };
 }
 
-function describeBudget({ quota, share }, format) {
+function describeBudget({ quota, share }, formatters) {
   const week = { used: 0, quota };
   return {
     quota,
     share,
-    singularCaption: describeWeek(week, 1, format).ringCaption,
-    pluralCaption: describeWeek(week, 2, format).ringCaption,
+    singularCaption: describeWeek(week, 1, formatters).ringCaption,
+    pluralCaption: describeWeek(week, 2, formatters).ringCaption,
   };
 }
 
-function describeDay({ day, week, usage, streak, daysFree, budgets }, format) {
+function describeDay({ day, week, usage, streak, daysFree, budgets }, formatters) {
   return {
     day,
     weekStartDay: week.startDate,
@@ -50,12 +50,12 @@ function describeDay({ day, week, usage, streak, daysFree, budgets }, format) {
     usage,
     streak,
     daysFree,
-    budgets: budgets.map(budget => describeBudget(budget, format)),
+    budgets: budgets.map(budget => describeBudget(budget, formatters)),
   };
 }
 
 /** `records` must be stored already: the watch forgets each action that the state confirms. */
-export function serializeWatchState(snapshot, { plan, settings, watchReceipts }, format) {
+export function serializeWatchState(snapshot, { plan, settings, watchReceipts }, formatters) {
   const { favorite } = snapshot;
   return JSON.stringify({
     version: PROTOCOL_VERSION,
@@ -69,7 +69,7 @@ export function serializeWatchState(snapshot, { plan, settings, watchReceipts },
         caffeineMg: favorite.caffeineMg,
       },
       colors: pickColors(snapshot.colors.dark),
-      days: snapshot.days.map(entry => describeDay(entry, format)),
+      days: snapshot.days.map(entry => describeDay(entry, formatters)),
     },
     confirmedIds: listConfirmedIds(watchReceipts),
   });

@@ -48,8 +48,8 @@ function listDayMarkers({ week, usage }, { formatNumber }) {
   );
 }
 
-function createRingContent(entry, format, fields) {
-  const streak = format.formatCount(entry.streak, 'day');
+function createRingContent(entry, formatters, fields) {
+  const streak = formatters.formatCount(entry.streak, 'day');
   const { title, ring, headline } = fields;
   return {
     layout: 'ring',
@@ -61,10 +61,10 @@ function createRingContent(entry, format, fields) {
 }
 
 /** `entry` is one element of a snapshot's `days`. */
-export function createBudgetContent(entry, format) {
+export function createBudgetContent(entry, formatters) {
   const { week } = entry;
-  const description = describeWeek(week, entry.daysFree, format);
-  return createRingContent(entry, format, {
+  const description = describeWeek(week, entry.daysFree, formatters);
+  return createRingContent(entry, formatters, {
     url: TODAY_URL,
     title: `Week ${week.index}`,
     ring: {
@@ -72,27 +72,27 @@ export function createBudgetContent(entry, format) {
       tone: description.ringTone ?? 'action',
       value: description.ringValue,
       caption: description.ringCaption,
-      shortCaption: week.quota === 0 ? 'free' : `of ${format.formatNumber(week.quota)}`,
+      shortCaption: week.quota === 0 ? 'free' : `of ${formatters.formatNumber(week.quota)}`,
     },
     headline: description.headline,
-    dayMarkers: listDayMarkers(entry, format),
+    dayMarkers: listDayMarkers(entry, formatters),
   });
 }
 
-export function createCaffeineContent(entry, format) {
+export function createCaffeineContent(entry, formatters) {
   const { caffeineMg, caffeineLevel, dailyLimitMg, week } = entry;
   const weekMg = week.finishedDays.reduce((total, day) => total + day.caffeineMg, caffeineMg);
-  return createRingContent(entry, format, {
+  return createRingContent(entry, formatters, {
     url: 'dwindle://stats',
     title: 'Caffeine',
     ring: {
       fraction: Math.min(1, caffeineMg / dailyLimitMg),
       tone: caffeineLevel,
-      value: format.formatNumber(Math.round(caffeineMg)),
-      caption: `of ${format.formatMg(dailyLimitMg)}`,
+      value: formatters.formatNumber(Math.round(caffeineMg)),
+      caption: `of ${formatters.formatMg(dailyLimitMg)}`,
     },
     headline: `${LIMIT_LEVEL_LABELS[caffeineLevel]} today`,
-    detail: `${format.formatMg(weekMg)} this week`,
+    detail: `${formatters.formatMg(weekMg)} this week`,
   });
 }
 

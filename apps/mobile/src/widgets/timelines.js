@@ -28,8 +28,8 @@ function createTimeline({ today, days, dayStartHour, colors }, createContent) {
 }
 
 /** Returns `[{ timestamp, props }]` in ascending order for each Home Screen widget, by name. */
-export function createWidgetTimelines(snapshot, { format, canUsePlusWidgets }) {
-  const budgetTimeline = createTimeline(snapshot, entry => createBudgetContent(entry, format));
+export function createWidgetTimelines(snapshot, { formatters, canUsePlusWidgets }) {
+  const budgetTimeline = createTimeline(snapshot, entry => createBudgetContent(entry, formatters));
 
   function createPlusTimeline(createContent) {
     return canUsePlusWidgets ? createTimeline(snapshot, createContent) : budgetTimeline;
@@ -37,8 +37,8 @@ export function createWidgetTimelines(snapshot, { format, canUsePlusWidgets }) {
 
   return {
     BudgetWidget: budgetTimeline,
-    SavingsWidget: createPlusTimeline(entry => createSavingsContent(entry, format)),
-    CaffeineWidget: createPlusTimeline(entry => createCaffeineContent(entry, format)),
+    SavingsWidget: createPlusTimeline(entry => createSavingsContent(entry, formatters)),
+    CaffeineWidget: createPlusTimeline(entry => createCaffeineContent(entry, formatters)),
   };
 }
 

@@ -9,7 +9,7 @@ import { createFormatters } from '../../src/utils/format';
 import { serializeWatchState } from '../../src/watch/protocol';
 import { createExampleRecords, TODAY } from '../widgets/exampleRecords';
 
-const format = createFormatters({ languageTag: 'en-GB', regionCode: 'GB' }, 'GBP', TODAY);
+const formatters = createFormatters({ languageTag: 'en-GB', regionCode: 'GB' }, 'GBP', TODAY);
 
 // Covers every week of the example plan, and some weeks at its final quota of 0.
 const dayArbitrary = fc.nat(130).map(offset => addDays('2027-01-12', offset));
@@ -34,7 +34,7 @@ function storeActions(records, actions) {
 
 function derivePhoneFigures(records, today) {
   const progress = deriveProgress(records, today);
-  const week = describeWeek(progress.currentWeek, countDaysFree(progress), format);
+  const week = describeWeek(progress.currentWeek, countDaysFree(progress), formatters);
   return {
     ringValue: Number(week.ringValue),
     ringFraction: week.ringFraction,
@@ -54,7 +54,7 @@ test('a disconnected watch shows what the phone derives after storing its queue'
         const storedActions = createCanActions(addDays(syncDay, -6), storedCounts);
         const records = storeActions(createExampleRecords([]), storedActions);
         const snapshot = createSnapshot(records, syncDay, THEMES.peach);
-        const state = JSON.parse(serializeWatchState(snapshot, records, format));
+        const state = JSON.parse(serializeWatchState(snapshot, records, formatters));
         const queue = createCanActions(syncDay, queuedCounts);
         const today = addDays(syncDay, queuedCounts.length - 1);
 

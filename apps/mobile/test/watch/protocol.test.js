@@ -17,9 +17,9 @@ import projections from './examples/projections.json';
 import state from './examples/state.json';
 
 function createState(records) {
-  const format = createFormatters({ languageTag: 'en-GB', regionCode: 'GB' }, 'GBP', TODAY);
+  const formatters = createFormatters({ languageTag: 'en-GB', regionCode: 'GB' }, 'GBP', TODAY);
   const snapshot = createSnapshot(records, TODAY, THEMES.peach);
-  return JSON.parse(serializeWatchState(snapshot, records, format));
+  return JSON.parse(serializeWatchState(snapshot, records, formatters));
 }
 
 function createReceipts(count, at) {

@@ -67,9 +67,9 @@ export function createExampleTimelines({
   today = TODAY,
   canUsePlusWidgets = true,
 } = {}) {
-  const format = createFormatters(UK_LOCALE, 'GBP', today);
+  const formatters = createFormatters(UK_LOCALE, 'GBP', today);
   return createWidgetTimelines(createSnapshot(records, today, THEMES.peach), {
-    format,
+    formatters,
     canUsePlusWidgets,
   });
 }
