@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { deleteLog, findLog } from '../../src/actions/logs';
 import { clearTriggerRequest, receiveWatchActions } from '../../src/actions/watch';
 import { createEmptyRecords } from '../../src/storage';
+import { createExampleRecords } from '../support/exampleRecords';
 import { applyAction } from '../support/store';
-import { createExampleRecords } from '../widgets/exampleRecords';
 import batch from './examples/batch.json';
 
 const ACTIONS = Object.fromEntries(batch.actions.map(action => [action.id, action]));

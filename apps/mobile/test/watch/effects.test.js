@@ -3,10 +3,10 @@ import { act } from '@testing-library/react-native';
 import { SnapshotPublisher } from '../../src/effects/SnapshotPublisher';
 import { WatchInbox } from '../../src/effects/WatchInbox';
 import { createEmptyRecords, createStore } from '../../src/storage';
+import { createExampleRecords, createExampleTimelines, TODAY } from '../support/exampleRecords';
 import { createFaultyStorage } from '../support/faultyStorage';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { renderEffect } from '../support/renderEffect';
-import { createExampleRecords, createExampleTimelines, TODAY } from '../widgets/exampleRecords';
 import batch from './examples/batch.json';
 import emptyState from './examples/emptyState.json';
 

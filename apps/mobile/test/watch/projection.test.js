@@ -7,7 +7,7 @@ import { THEMES } from '../../src/styles';
 import { describeWeek } from '../../src/utils/describeWeek';
 import { createFormatters } from '../../src/utils/format';
 import { serializeWatchState } from '../../src/watch/protocol';
-import { createExampleRecords, TODAY } from '../widgets/exampleRecords';
+import { createExampleRecords, TODAY } from '../support/exampleRecords';
 
 const formatters = createFormatters({ languageTag: 'en-GB', regionCode: 'GB' }, 'GBP', TODAY);
 

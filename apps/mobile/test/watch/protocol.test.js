@@ -8,7 +8,7 @@ import { THEMES } from '../../src/styles';
 import { getBreathPhase } from '../../src/utils/breathing';
 import { createFormatters } from '../../src/utils/format';
 import { parseActionBatch, serializeWatchState } from '../../src/watch/protocol';
-import { createExampleRecords, TODAY } from '../widgets/exampleRecords';
+import { createExampleRecords, TODAY } from '../support/exampleRecords';
 import batch from './examples/batch.json';
 import breaths from './examples/breaths.json';
 import emptyState from './examples/emptyState.json';

@@ -4,7 +4,8 @@ import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { ANDROID_WIDGET_OPTIONS } from '../../config/widgets';
 import { createEmptyRecords } from '../../src/storage';
 import { createWidgets } from '../../src/services/widgets';
-import { createExampleTimelines, WIDGET_STATES } from './exampleRecords';
+import { createExampleTimelines } from '../support/exampleRecords';
+import { WIDGET_STATES } from './widgetStates';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')

@@ -4,8 +4,9 @@ import { IOS_WIDGET_OPTIONS } from '../../config/widgets';
 import { createIosWidgets } from '../../src/services/iosWidgets';
 import { HomeScreenWidget } from '../../src/widgets/ios/HomeScreenWidget';
 import { LockScreenWidget } from '../../src/widgets/ios/LockScreenWidget';
-import { createExampleTimelines, WIDGET_STATES } from './exampleRecords';
+import { createExampleTimelines } from '../support/exampleRecords';
 import { loadWidgetRuntime, renderIosWidget } from './iosRuntime';
+import { WIDGET_STATES } from './widgetStates';
 
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn() }));
 

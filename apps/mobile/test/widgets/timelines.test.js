@@ -1,7 +1,8 @@
 import { createEmptyRecords } from '../../src/storage';
 import { EXPIRED_CONTENT, SET_UP_CONTENT } from '../../src/widgets/content';
 import { getPropsAt } from '../../src/widgets/timelines';
-import { createExampleRecords, createExampleTimelines, WIDGET_STATES } from './exampleRecords';
+import { createExampleRecords, createExampleTimelines } from '../support/exampleRecords';
+import { WIDGET_STATES } from './widgetStates';
 
 function readRingAt(timeline, localTime) {
   const { value, caption } = getPropsAt(timeline, new Date(localTime)).content.ring;

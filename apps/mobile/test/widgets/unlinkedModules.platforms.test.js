@@ -1,6 +1,6 @@
 import { createWatch } from '../../src/services/watch';
 import { createWidgets } from '../../src/services/widgets';
-import { createExampleTimelines } from './exampleRecords';
+import { createExampleTimelines } from '../support/exampleRecords';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
