@@ -1,5 +1,6 @@
 import { createSnapshot } from '@dwindle/taper';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { useServices } from '../context/ServicesContext';
 import { useStore, useStoreState } from '../context/StoreContext';
@@ -14,16 +15,6 @@ import { createWidgetTimelines } from '../widgets/timelines';
 // Longer than the animations that follow a tap, so that publishing never delays their frames.
 const DEBOUNCE_MS = 400;
 
-/** Waits for the pending writes, which are visible before they are stored and may still fail. */
-async function readStoredRecords(store) {
-  let storedRecords;
-  await store.commit(records => {
-    storedRecords = records;
-    return null;
-  });
-  return storedRecords;
-}
-
 /** Sends the snapshot to the widgets and the watch after every change. */
 export function SnapshotPublisher() {
   const { watch, widgets } = useServices();
@@ -33,9 +24,9 @@ export function SnapshotPublisher() {
   const formatters = useFormat();
   const { canUsePlusWidgets, themeId } = useEntitlements();
 
-  const publishSnapshot = useCallback(async () => {
+  async function publishSnapshot() {
     try {
-      const storedRecords = await readStoredRecords(store);
+      const storedRecords = await store.readStoredRecords();
       const snapshot = createSnapshot(storedRecords, today, THEMES[themeId]);
       watch.sendState(serializeWatchState(snapshot, storedRecords, formatters));
       await widgets.publishTimelines(
@@ -44,12 +35,13 @@ export function SnapshotPublisher() {
     } catch {
       // The records are unaffected, and the next change or launch publishes again.
     }
-  }, [store, today, themeId, watch, widgets, formatters, canUsePlusWidgets]);
+  }
+
+  const schedulePublication = useDebouncedCallback(publishSnapshot, DEBOUNCE_MS);
 
   useEffect(() => {
-    const timeoutId = setTimeout(publishSnapshot, DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [publishSnapshot, records]);
+    schedulePublication();
+  }, [schedulePublication, records, today, themeId, formatters, canUsePlusWidgets]);
 
   // Timers stop in the background, which is when the widgets become visible.
   useAppStateChange('background', publishSnapshot);

@@ -136,6 +136,14 @@ export function createStore(storage) {
     }
   }
 
+  /** Resolves with the records once the pending commits have been stored or rolled back. */
+  function readStoredRecords() {
+    return enqueueTask(() => {
+      assertReady();
+      return storedDataset.records;
+    });
+  }
+
   function subscribe(listener) {
     listeners.add(listener);
     return () => {
@@ -143,5 +151,13 @@ export function createStore(storage) {
     };
   }
 
-  return { load, getState: () => state, subscribe, commit, replaceRecords, setDeviceValue };
+  return {
+    load,
+    getState: () => state,
+    subscribe,
+    commit,
+    readStoredRecords,
+    replaceRecords,
+    setDeviceValue,
+  };
 }
