@@ -23,6 +23,7 @@ export {
 export { countDaysFree, getDaySummary } from './daySummary.js';
 export { ADULT_LIMIT_MG, getLimitLevel } from './limits.js';
 export {
+  compareByInstant,
   compareByTime,
   createBackdatedMoment,
   createMoment,

@@ -42,9 +42,14 @@ export function listLoggableDays(plan, today) {
   return Array.from({ length: earlierDayCount + 1 }, (_, offset) => addDays(lastDay, -offset));
 }
 
+/** Orders records by `at`. */
+export function compareByInstant(first, second) {
+  if (first.at === second.at) return 0;
+  return first.at < second.at ? -1 : 1;
+}
+
 /** Orders records by `day`, then by `at`. */
 export function compareByTime(first, second) {
   if (first.day !== second.day) return first.day < second.day ? -1 : 1;
-  if (first.at !== second.at) return first.at < second.at ? -1 : 1;
-  return 0;
+  return compareByInstant(first, second);
 }

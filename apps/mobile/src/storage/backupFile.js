@@ -1,10 +1,11 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
+import { parseJsonOrNull } from '../utils/json';
 import { CSV_HEADER_PATTERN } from './csv';
 import { StorageError } from './errors';
 import { addMissingDrinks, assertConsistentRecords } from './integrity';
-import { isLargerThan, parseJsonOrNull } from './serialization';
+import { isLargerThan } from './serialization';
 import { assertValidRecords } from './validation';
 import { assertSupportedVersion, FORMAT_VERSION, migrateRecords } from './versions';
 

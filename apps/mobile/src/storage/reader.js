@@ -1,3 +1,4 @@
+import { parseJsonOrNull } from '../utils/json';
 import {
   getDeviceKey,
   getProfileKey,
@@ -5,7 +6,7 @@ import {
   parseRecordKeys,
   POINTER_KEY,
 } from './keys';
-import { parseEntry, parseJsonOrNull } from './serialization';
+import { parseEntry } from './serialization';
 import { assertSupportedVersion } from './versions';
 
 /**

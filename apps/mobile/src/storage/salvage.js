@@ -1,10 +1,10 @@
 import { validateEvents, validateProfile } from '@dwindle/schemas';
 
+import { parseJsonOrNull } from '../utils/json';
 import { StorageError } from './errors';
 import { parseRecordKeys, POINTER_KEY } from './keys';
 import { joinPartitions } from './partitions';
 import { createEmptyEvents, createEmptyRecords, mapCollections, pickProfile } from './records';
-import { parseJsonOrNull } from './serialization';
 import { FORMAT_VERSION } from './versions';
 
 function readTextOrNull(storage, key) {

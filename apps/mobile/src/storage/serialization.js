@@ -1,3 +1,4 @@
+import { parseJsonOrNull } from '../utils/json';
 import { StorageError } from './errors';
 
 // Android writes a larger value without complaint, but cannot read it through its 2 MB cursor.
@@ -26,12 +27,4 @@ export function parseEntry(key, text) {
     throw new StorageError('corrupt', `The value of ${key} is missing or not a JSON object`);
   }
   return value;
-}
-
-export function parseJsonOrNull(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }

@@ -1,8 +1,10 @@
 // The messages exchanged with the watch. `targets/watch/Model/Messages.swift` is the other side.
 import { getDrinkTitle } from '@dwindle/catalog';
 import { validateWatchAction } from '@dwindle/schemas';
+import { compareByInstant } from '@dwindle/taper';
 
 import { describeWeek } from '../utils/describeWeek';
+import { parseJsonOrNull } from '../utils/json';
 
 export const PROTOCOL_VERSION = 1;
 
@@ -11,19 +13,14 @@ const MAX_CONFIRMED_IDS = 200;
 
 /** Returns the valid actions in `json`. The others are not confirmed, so the watch keeps them. */
 export function parseActionBatch(json) {
-  let batch;
-  try {
-    batch = JSON.parse(json);
-  } catch {
-    return [];
-  }
+  const batch = parseJsonOrNull(json);
   if (batch?.version !== PROTOCOL_VERSION || !Array.isArray(batch.actions)) return [];
   return batch.actions.filter(action => validateWatchAction(action));
 }
 
 function listConfirmedIds(watchReceipts) {
   return [...watchReceipts]
-    .sort((first, second) => (first.at < second.at ? 1 : -1))
+    .sort((first, second) => compareByInstant(second, first))
     .slice(0, MAX_CONFIRMED_IDS)
     .map(receipt => receipt.id);
 }

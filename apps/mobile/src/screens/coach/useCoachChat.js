@@ -1,4 +1,5 @@
 import { findUrgentReply } from '@dwindle/coach';
+import { compareByInstant } from '@dwindle/taper';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -12,10 +13,6 @@ import { useCurrentMoment } from '../../hooks/useCurrentMoment';
 import { createId } from '../../utils/ids';
 import { useCoachSharing } from './useCoachSharing';
 
-function sortMessages(messages) {
-  return [...messages].sort((first, second) => (first.at < second.at ? -1 : 1));
-}
-
 /**
  * Holds the chat's state. A message is stored together with its reply: until then it is
  * `pendingText`, and after a failure it returns to `draft`.
@@ -28,7 +25,7 @@ export function useCoachChat() {
   const { hasConsent, getSummary, reviewSharing } = useCoachSharing();
   const plan = useRecords('plan');
   const storedMessages = useRecords('coachMessages');
-  const messages = useMemo(() => sortMessages(storedMessages), [storedMessages]);
+  const messages = useMemo(() => [...storedMessages].sort(compareByInstant), [storedMessages]);
   const [draft, setDraft] = useState('');
   const [pendingText, setPendingText] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
