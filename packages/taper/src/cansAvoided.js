@@ -1,11 +1,13 @@
-import { countDaysBetween, DAYS_PER_WEEK } from './days.js';
+import { clampDayToPlan, countDaysBetween, DAYS_PER_WEEK } from './days.js';
 import { roundMoney } from './prices.js';
 
 /**
  * Sums the cans and money not spent up to and including today. `netCansAvoided` and `netSaved` are
  * the totals before the floor at 0.
  */
-export function sumCansAvoided({ plan, usage, todayIndex, skipsToday }) {
+export function sumCansAvoided({ plan, usage, skips, today }) {
+  const todayIndex = countDaysBetween(plan.startDate, today);
+  const skipsToday = skips.filter(skip => clampDayToPlan(plan, skip.day) === today).length;
   const dailyBaseline = plan.baselinePerWeek / DAYS_PER_WEEK;
   const unusedCansToday = dailyBaseline - usage[todayIndex];
   // Skips count only while today is unfinished. A finished day uses its usage alone.
@@ -34,6 +36,7 @@ export function sumCansAvoided({ plan, usage, todayIndex, skipsToday }) {
     netCansAvoided,
     netSaved: roundMoney(netSaved),
     cansAvoidedToday,
+    skipsToday,
     skippableCans: Math.min(1, unusedCansToday - cansAvoidedToday),
   };
 }

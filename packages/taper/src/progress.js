@@ -45,7 +45,6 @@ export function deriveProgress({ plan, drinkLogs = [], skips = [], estimates = [
   const daily = { usage, caffeineMg, estimateFlags, quotas, slipFlags };
 
   const finishedWeeks = weeklyProgress.weeks.slice(0, weekIndex);
-  const skipsToday = skips.filter(skip => clampDayToPlan(plan, skip.day) === today).length;
 
   return {
     ...weeklyProgress,
@@ -57,8 +56,7 @@ export function deriveProgress({ plan, drinkLogs = [], skips = [], estimates = [
     slipLogIds,
     badgeDays: countBadgeDays(daily, todayIndex),
     pricePerCan: getPriceOn(plan, today),
-    skipsToday,
     ...countStreaks(daily, todayIndex),
-    ...sumCansAvoided({ plan, usage, todayIndex, skipsToday }),
+    ...sumCansAvoided({ plan, usage, skips, today }),
   };
 }

@@ -55,8 +55,7 @@ function listBudgets(progress, firstDay, day) {
 function projectDay({ plan, skips, goals }, progress, day) {
   const { daily } = progress;
   const todayIndex = countDaysBetween(plan.startDate, day);
-  const skipsToday = skips.filter(skip => clampDayToPlan(plan, skip.day) === day).length;
-  const { saved } = sumCansAvoided({ plan, usage: daily.usage, todayIndex, skipsToday });
+  const { saved } = sumCansAvoided({ plan, usage: daily.usage, skips, today: day });
   const { usage, caffeineMg } = getDaySummary(progress, day);
   return {
     day,

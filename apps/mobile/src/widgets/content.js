@@ -1,6 +1,6 @@
 // Every text and tone that a widget shows is decided here; the layouts only draw it. iOS stores
 // content in a property list, so no value may be null.
-import { DAYS_PER_WEEK, roundMoney } from '@dwindle/taper';
+import { DAYS_PER_WEEK } from '@dwindle/taper';
 
 import { describeWeek } from '../utils/describeWeek';
 import { LIMIT_LEVEL_LABELS } from '../utils/limitLevels';
@@ -110,10 +110,10 @@ export function createSavingsContent({ goal, saved }, { formatMoney }) {
   };
   if (!goal) return content;
 
-  const { fraction, remainingAmount } = goal;
+  const { fraction, percent, remainingAmount } = goal;
   const progress = {
     fraction,
-    percent: `${Math.floor(roundMoney(fraction * 100))}%`,
+    percent: `${percent}%`,
     remaining: remainingAmount > 0 ? `${formatMoney(remainingAmount)} to go` : 'You got there',
   };
   return { ...content, progress };

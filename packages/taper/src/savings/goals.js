@@ -9,17 +9,20 @@ function getKeptAmount(goal) {
 }
 
 function addAmounts(goal, savedAmount) {
+  const fraction = savedAmount / goal.targetAmount;
   return {
     ...goal,
     savedAmount,
     remainingAmount: roundMoney(goal.targetAmount - savedAmount),
-    fraction: savedAmount / goal.targetAmount,
+    fraction,
+    // Rounded down, so that it is 100 only at the target.
+    percent: Math.floor(roundMoney(fraction * 100)),
   };
 }
 
 /**
  * Allocates `totalSaved` to the stored goals. Returns
- * - `goals`: each with `savedAmount` (at most its target), `remainingAmount` and `fraction`;
+ * - `goals`: each with `savedAmount` (up to its target), `remainingAmount`, `fraction` and `percent`;
  * - `activeGoal`: the entry of `goals` that receives new savings, or null;
  * - `keptTotal`: the sum held by all other goals, which does not decrease with `totalSaved`;
  * - `surplus`: the amount that no goal holds, which carries over to the next active goal.

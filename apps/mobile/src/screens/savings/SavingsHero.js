@@ -1,4 +1,3 @@
-import { roundMoney } from '@dwindle/taper';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -55,8 +54,6 @@ function AmountWithJar({ title, amount, caption, fraction }) {
 export function GoalHero({ goal, canCount }) {
   const { colors } = useTheme();
   const { formatCount, formatMoney, formatNumber } = useFormat();
-  // Rounded down, so that 100% appears only at the target.
-  const percent = Math.floor(roundMoney(goal.fraction * 100));
 
   return (
     <ActionGradient style={styles.hero}>
@@ -77,7 +74,7 @@ export function GoalHero({ goal, canCount }) {
           />
           <Row justify="space-between" wrap>
             <AppText variant="bodyStrong" tone="onAction">
-              {formatNumber(percent)}%
+              {formatNumber(goal.percent)}%
             </AppText>
             {canCount > 0 && (
               <AppText tone="onAction">{formatCount(canCount, 'more can')} to skip</AppText>
