@@ -5,9 +5,16 @@ import { useTheme } from '../../context/ThemeContext';
 import { useEasedValue } from '../../hooks/useEasedValue';
 import { corners } from '../../styles';
 
-/** `fraction` is clamped to the range 0 to 1. `label` is for screen readers. */
-export function ProgressBar({ fraction, label, color, trackColor }) {
+const GRADIENT_TRACK_COLOR = 'rgba(255, 255, 255, 0.5)';
+
+/**
+ * `fraction` is clamped to the range 0 to 1. `label` is for screen readers. `isOnGradient` selects
+ * colours for the action gradient.
+ */
+export function ProgressBar({ fraction, label, color, isOnGradient = false }) {
   const { colors } = useTheme();
+  const trackColor = isOnGradient ? GRADIENT_TRACK_COLOR : colors.line;
+  const fillColor = isOnGradient ? colors.onAction : (color ?? colors.accent);
   const percent = clamp(fraction, 0, 1) * 100;
   const easedPercent = useEasedValue(percent);
   const widthStyle = useAnimatedStyle(() => ({ width: `${easedPercent.get()}%` }));
@@ -20,11 +27,9 @@ export function ProgressBar({ fraction, label, color, trackColor }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.bar, { backgroundColor: trackColor ?? colors.line }]}
+      style={[styles.bar, { backgroundColor: trackColor }]}
     >
-      <Animated.View
-        style={[styles.bar, { backgroundColor: color ?? colors.accent }, widthStyle]}
-      />
+      <Animated.View style={[styles.bar, { backgroundColor: fillColor }, widthStyle]} />
     </View>
   );
 }

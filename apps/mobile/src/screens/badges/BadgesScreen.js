@@ -11,16 +11,12 @@ import {
   ScreenHeader,
 } from '../../components/common';
 import { useRecords } from '../../context/StoreContext';
-import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
 import { corners, spacing } from '../../styles';
 import { BadgeTile } from './BadgeTile';
 
-const TRACK_COLOR = 'rgba(255, 255, 255, 0.5)';
-
 function BadgeDaysCard() {
-  const { colors } = useTheme();
   const { formatCount, formatLongDay } = useFormat();
   const progress = useProgress();
   const nextBadge = getNextBadge(progress, useRecords('badges'));
@@ -34,8 +30,7 @@ function BadgeDaysCard() {
         <ProgressBar
           label={`Progress to the ${nextBadge.days}-day badge`}
           fraction={progress.badgeDays / nextBadge.days}
-          color={colors.onAction}
-          trackColor={TRACK_COLOR}
+          isOnGradient
         />
       )}
       <AppText tone="onAction">

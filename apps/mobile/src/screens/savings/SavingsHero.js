@@ -8,7 +8,6 @@ import {
   ProgressBar,
   Row,
 } from '../../components/common';
-import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useGoals } from '../../hooks/useGoals';
 import { useProgress } from '../../hooks/useProgress';
@@ -16,7 +15,6 @@ import { corners, spacing } from '../../styles';
 import { GoalPhoto } from './GoalPhoto';
 import { SavingsJar } from './SavingsJar';
 
-const TRACK_COLOR = 'rgba(255, 255, 255, 0.5)';
 // Without a target, the jar is full at the price of this many cans.
 const JAR_CAPACITY_CANS = 30;
 
@@ -52,7 +50,6 @@ function AmountWithJar({ title, amount, caption, fraction }) {
 
 /** The active goal. `canCount` is the number of cans left to skip, or null if cans are free. */
 export function GoalHero({ goal, canCount }) {
-  const { colors } = useTheme();
   const { formatCount, formatMoney, formatNumber } = useFormat();
 
   return (
@@ -66,12 +63,7 @@ export function GoalHero({ goal, canCount }) {
           fraction={goal.fraction}
         />
         <Column gap="sm">
-          <ProgressBar
-            fraction={goal.fraction}
-            label={`Saved toward ${goal.name}`}
-            color={colors.onAction}
-            trackColor={TRACK_COLOR}
-          />
+          <ProgressBar fraction={goal.fraction} label={`Saved toward ${goal.name}`} isOnGradient />
           <Row justify="space-between" wrap>
             <AppText variant="bodyStrong" tone="onAction">
               {formatNumber(goal.percent)}%
