@@ -1,15 +1,11 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Children } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
-/** A quiet line of explanation with a leading icon. With `role="alert"` it is announced. */
+/** Secondary text with a leading icon. */
 export function Note({ icon = 'information-circle-outline', tone = 'softInk', role, children }) {
-  useAnnouncement(role === 'alert' && Children.toArray(children).join(''));
-
   return (
     <Row align="flex-start">
       <Icon name={icon} tone={tone} size={16} style={styles.icon} />

@@ -3,7 +3,7 @@ import { StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { ListRow } from './ListRow';
 
-export function SwitchRow({ title, isOn, onChange, disabled, ...rowProps }) {
+export function SwitchRow({ title, isOn, onChange, ...rowProps }) {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -14,7 +14,7 @@ export function SwitchRow({ title, isOn, onChange, disabled, ...rowProps }) {
           accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
-          disabled={disabled}
+
           trackColor={{ false: colors.line, true: colors.accent }}
           thumbColor="#FFFFFF"
           activeThumbColor="#FFFFFF"

@@ -18,7 +18,6 @@ export function TextField({
   hint,
   icon,
   trailing,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -28,11 +27,6 @@ export function TextField({
   const surfaceStyle = useSurfaceStyle();
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -52,7 +46,7 @@ export function TextField({
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={styles.input}
           {...inputProps}

@@ -8,6 +8,7 @@ export * from './Chip';
 export * from './Column';
 export * from './Divider';
 export * from './EmptyState';
+export * from './ErrorNote';
 export * from './FormField';
 export * from './Icon';
 export * from './IconButton';

@@ -6,7 +6,7 @@ import { useRecords, useSettings } from '../../context/StoreContext';
 import { useToday } from '../../context/TodayContext';
 import { useFormat } from '../../hooks/useFormat';
 import { sizes, spacing } from '../../styles';
-import { AppText, Card, Chip, Icon, Note, Row, TimeField, Touchable } from '../common';
+import { AppText, Card, Chip, ErrorNote, Icon, Row, TimeField, Touchable } from '../common';
 
 /** Shows when a drink was had, and expands to change it. `isNow` labels it "Now". */
 export function MomentPicker({ moment, isNow = false, isInFuture, onChange }) {
@@ -54,11 +54,7 @@ export function MomentPicker({ moment, isNow = false, isInFuture, onChange }) {
           </>
         )}
       </Card>
-      {isInFuture && (
-        <Note icon="alert-circle-outline" tone="red" role="alert">
-          That time has not come yet. Pick an earlier one.
-        </Note>
-      )}
+      {isInFuture && <ErrorNote>That time has not come yet. Pick an earlier one.</ErrorNote>}
     </>
   );
 }

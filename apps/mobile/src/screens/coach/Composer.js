@@ -1,7 +1,7 @@
 import { LIMITS } from '@dwindle/schemas';
 import { StyleSheet } from 'react-native';
 
-import { Button, Note, TextField } from '../../components/common';
+import { Button, ErrorNote, TextField } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { corners, sizes } from '../../styles';
 
@@ -25,9 +25,7 @@ export function Composer({ text, isDisabled, isSendBlocked, onChangeText, onSend
   return (
     <>
       {excessLength > 0 && (
-        <Note icon="alert-circle-outline" tone="red" role="alert">
-          Shorten this by {formatCount(excessLength, 'character')} to send it.
-        </Note>
+        <ErrorNote>Shorten this by {formatCount(excessLength, 'character')} to send it.</ErrorNote>
       )}
       <TextField
         isLabelHidden

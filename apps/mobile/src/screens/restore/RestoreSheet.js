@@ -1,7 +1,7 @@
 import { createMoment } from '@dwindle/taper';
 import { useState } from 'react';
 
-import { Button, Note, Sheet } from '../../components/common';
+import { Button, ErrorNote, Note, Sheet } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../context/StoreContext';
 import { useFormat } from '../../hooks/useFormat';
@@ -50,10 +50,10 @@ export function RestoreSheet({ backup, onClose }) {
   const footer = (
     <>
       {status === 'failed' ? (
-        <Note icon="alert-circle-outline" tone="red" role="alert">
+        <ErrorNote>
           The backup could not be stored, so nothing has changed. Free up some storage and try
           again.
-        </Note>
+        </ErrorNote>
       ) : (
         lossWarning && (
           <Note icon="warning-outline" tone="amber">

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Image, StyleSheet } from 'react-native';
 
-import { Button, Column, Note, Row } from '../../components/common';
+import { Button, Column, ErrorNote, Row } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { usePlusGate } from '../../hooks/usePlusGate';
@@ -62,9 +62,7 @@ export function GoalPhotoField({ control }) {
         )}
       </Row>
       {status === 'failed' && (
-        <Note icon="alert-circle-outline" tone="red" role="alert">
-          That photo could not be opened. Try another one.
-        </Note>
+        <ErrorNote>That photo could not be opened. Try another one.</ErrorNote>
       )}
     </Column>
   );
