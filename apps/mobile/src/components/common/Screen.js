@@ -1,9 +1,9 @@
-import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { contentColumn, spacing } from '../../styles';
 
 /** The `contentContainerStyle` for a list inside a `Screen` with `isScrollable={false}`. */
@@ -21,7 +21,7 @@ export const screenContentStyle = {
 export function Screen({ header, footer, isTab = false, isScrollable = true, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isFooterInline = useIsWindowShort() && isScrollable && !isTab;
+  const isFooterInline = useSizeClass().hasCompactHeight && isScrollable && !isTab;
   const bottomInset = isTab ? 0 : insets.bottom;
   const safeArea = {
     paddingTop: insets.top + spacing.sm,

@@ -1,4 +1,4 @@
-import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { AutoFocusHeading } from './AutoFocusHeading';
 import { useContext } from 'react';
 import {
@@ -38,7 +38,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const isFooterInline = useIsWindowShort() && isScrollable;
+  const isFooterInline = useSizeClass().hasCompactHeight && isScrollable;
   const isClosing = useContext(SheetClosingContext);
   const visibility = useEasedValue(isClosing ? 0 : 1, { from: 0, durationMs: durationsMs.medium });
   const dragOffset = useSharedValue(0);
