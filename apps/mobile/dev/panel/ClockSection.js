@@ -1,14 +1,14 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
 import { useDevValue } from '../devState';
 import { PanelButton, PanelRow, PanelSection, PanelText } from './controls';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const SHIFTS_MS = {
-  '−1 day': -DAY_MS,
+  '−1 day': -millisecondsInDay,
   '+90 s': 90_000,
-  '+1 hour': HOUR_MS,
-  '+1 day': DAY_MS,
-  '+1 week': 7 * DAY_MS,
+  '+1 hour': millisecondsInHour,
+  '+1 day': millisecondsInDay,
+  '+1 week': 7 * millisecondsInDay,
 };
 
 export function ClockSection({ devState, services }) {

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,12 +11,11 @@ import { AndroidPreview } from '../widgets/AndroidPreview';
 import { IosPreview } from '../widgets/IosPreview';
 import { PanelChoice, PanelRow, PanelSection, PanelText } from './controls';
 
-const DAY_MS = 86_400_000;
 const IDLE_DURATIONS_MS = {
   Now: 0,
-  'Closed 1 day': DAY_MS,
-  'Closed 7 days': 7 * DAY_MS,
-  'Closed 15 days': 15 * DAY_MS,
+  'Closed 1 day': millisecondsInDay,
+  'Closed 7 days': 7 * millisecondsInDay,
+  'Closed 15 days': 15 * millisecondsInDay,
 };
 
 const HOME_SCREEN_SIZES = {

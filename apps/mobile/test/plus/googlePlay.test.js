@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { AsyncStorage, createBillingWith, createNativeError } from './nativeBilling';
 
 const NOW_MS = Date.parse('2027-01-06T12:00:00Z');
-const DAY_MS = 86_400_000;
 
 const PAID_PHASE = { billingPeriod: 'P1M', formattedPrice: '£2.99', priceAmountMicros: 2_990_000 };
 const FREE_PHASE = { billingPeriod: 'P3D', formattedPrice: 'Free', priceAmountMicros: 0 };
@@ -130,8 +131,8 @@ describe('state', () => {
   });
 
   test.each([
-    ['trial', 3 * DAY_MS - 1],
-    ['active', 3 * DAY_MS],
+    ['trial', 3 * millisecondsInDay - 1],
+    ['active', 3 * millisecondsInDay],
   ])('is %s %d ms after a trial started', async (expected, elapsedMs) => {
     await billing.startTrial();
     play.listPurchases.mockResolvedValue([PURCHASE]);

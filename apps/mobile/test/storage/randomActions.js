@@ -7,6 +7,7 @@ import {
   listLoggableDays,
   PORTIONS,
 } from '@dwindle/taper';
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { answerAbsence, recordOpenedDay } from '../../src/actions/absences';
@@ -21,7 +22,6 @@ import { relabelCurrency, setPrice, updateSettings } from '../../src/actions/set
 import { addSkip, deleteSkip } from '../../src/actions/skips';
 import { receiveWatchActions } from '../../src/actions/watch';
 
-const HOUR_MS = 3_600_000;
 const CLOCK_STEPS_IN_HOURS = [0, 1, 5, 20, 110];
 const RANDOM_NUMBER_COUNT = 5000;
 
@@ -91,7 +91,7 @@ export function createActionGenerator(seed) {
   }
 
   return function createRandomAction(records) {
-    nowMs += pickItem(CLOCK_STEPS_IN_HOURS) * HOUR_MS;
+    nowMs += pickItem(CLOCK_STEPS_IN_HOURS) * millisecondsInHour;
     const moment = createMoment(new Date(nowMs));
     const id = `random-${actionCount++}`;
     const [action, input] = pickItem(listCandidates({ records, id, moment, pickItem }));
