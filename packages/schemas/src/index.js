@@ -6,7 +6,8 @@ export {
   validateProfile,
   validateWatchAction,
 } from '../generated/validators.cjs';
-export * from './api.js';
+export * from './catalogApi.js';
+export * from './coachApi.js';
 export * from './enums.js';
 export * from './limits.js';
 export * from './records.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Column, Note, SectionHeader } from '../../components/common';
-import { TipCard } from '../../components/TipCard';
+import { TipCard } from '../../components/tips/TipCard';
 
 /** The support that needs neither the server nor a subscription. */
 export function LocalSupport() {

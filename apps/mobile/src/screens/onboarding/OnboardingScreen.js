@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { DEFAULT_REDUCE_TARGET } from '../../components/planFields/GoalField';
 import { useServices } from '../../context/ServicesContext';
 import { DrinkStep } from './DrinkStep';
 import { GoalStep } from './GoalStep';
@@ -18,7 +19,7 @@ const DEFAULT_ANSWERS = {
   priceText: '',
   pricePerCan: 0,
   goalType: 'stop',
-  targetPerWeek: 3,
+  targetPerWeek: DEFAULT_REDUCE_TARGET,
   paceFactor: 0.2,
 };
 

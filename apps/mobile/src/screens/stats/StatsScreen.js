@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { Chip, Screen, ScreenHeader, SegmentedControl } from '../../components/common';
 import { DeferredContent } from '../../components/DeferredContent';
-import { TipCard } from '../../components/TipCard';
+import { TipCard } from '../../components/tips/TipCard';
 import { useRecords } from '../../context/StoreContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';

@@ -3,13 +3,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '../context/ServicesContext';
-import { useFormat } from '../hooks/useFormat';
-import { useProgress } from '../hooks/useProgress';
-import { useTriggerEvents } from '../hooks/useTriggerEvents';
-import { corners, spacing } from '../styles';
-import { ActionGradient, AppText, Column, Icon, IconButton } from './common';
-import { listTips } from './tips/listTips';
+import { useServices } from '../../context/ServicesContext';
+import { useFormat } from '../../hooks/useFormat';
+import { useProgress } from '../../hooks/useProgress';
+import { useTriggerEvents } from '../../hooks/useTriggerEvents';
+import { corners, spacing } from '../../styles';
+import { ActionGradient, AppText, Column, Icon, IconButton } from '../common';
+import { listTips } from './listTips';
 
 /** Returns the hour, read again when the screen gains focus or the app returns. */
 function useCurrentHour() {

@@ -1,2 +1,0 @@
-export * from './catalogApi.js';
-export * from './coachApi.js';
