@@ -10,6 +10,7 @@ import { useToday } from '../../context/TodayContext';
 import { WRITE_FAILED_TOAST } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { describeTarget } from '../../utils/describePlan';
 import { createId } from '../../utils/ids';
 import { PreviewTable } from './PreviewTable';
 import { StepScreen } from './StepScreen';
@@ -26,8 +27,7 @@ export function PreviewStep({ step, answers }) {
   const records = addFirstPlan(storedRecords, { id, startDate: today, answers });
   const { plan } = records;
   const { weeks, finishDate, savedDuringTaper, savedPerYear } = previewPlan(plan, records, today);
-  const target =
-    answers.goalType === 'stop' ? 'zero' : `${formatNumber(answers.targetPerWeek)} a week`;
+  const target = describeTarget(answers, { formatNumber });
 
   // Not a commit: its optimistic update would unmount Onboarding, and a failure lose the answers.
   function savePlan() {

@@ -5,18 +5,11 @@ import { AppText, Card, Column, Row } from '../../components/common';
 import { StepsChart } from '../../components/StepsChart';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../styles';
-import { describeTarget } from './describeTarget';
+import { describeOutcome } from '../../utils/describePlan';
 
 const CHART_HEIGHT = 72;
 const CHART_LABEL_HEIGHT = 24;
 const MIN_FUTURE_WEEK_COUNT = 11;
-
-/** Returns where a plan leads, such as 'Down to zero by 21 Apr'. */
-export function describeOutcome(progress, formatters) {
-  const target = describeTarget(progress.schedule, formatters);
-  if (progress.isAtTarget) return `Stays at ${target}`;
-  return `Down to ${target} by ${formatters.formatDay(getFinishWeek(progress).startDate)}`;
-}
 
 function PlanColumn({ title, progress, futureWeekCount, maxQuota, isMuted = false }) {
   const formatters = useFormat();

@@ -18,8 +18,9 @@ import { PaceField } from '../../components/planFields/PaceField';
 import { useDrinkPicker } from '../../hooks/useDrinkPicker';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
+import { describeOutcome } from '../../utils/describePlan';
 import { formatDrinkFacts } from '../../utils/drinkFacts';
-import { describeOutcome, PlanComparison } from './PlanComparison';
+import { PlanComparison } from './PlanComparison';
 
 /**
  * The form that adjusting a plan and correcting its set-up share. `children` are the fields that

@@ -4,7 +4,7 @@ import { AppText, Card, Column, StatTile, StatTileRow } from '../../components/c
 import { PACE_DETAILS } from '../../components/planFields/PaceField';
 import { StepsChart } from '../../components/StepsChart';
 import { useFormat } from '../../hooks/useFormat';
-import { describeTarget } from './describeTarget';
+import { describeTarget } from '../../utils/describePlan';
 
 const MAX_PAST_BAR_COUNT = 15;
 
