@@ -96,12 +96,18 @@ describe('matching', () => {
     expect(isApproximate).toBe(true);
   });
 
-  test.each(['', '  ', '%', 'zzzz', 'riot', 'homemade mango', 'homemade green tea', 'constructor'])(
-    '%j finds nothing',
-    query => {
-      expect(seedIndex.search(query, 'UK')).toEqual([]);
-    }
-  );
+  test.each([
+    '',
+    '  ',
+    '%',
+    'zzzz',
+    'sport',
+    'homemade mango',
+    'homemade green tea',
+    'constructor',
+  ])('%j finds nothing', query => {
+    expect(seedIndex.search(query, 'UK')).toEqual([]);
+  });
 
   test('any text gives at most 20 results', () => {
     const texts = fc.oneof(fc.string(), fc.string({ unit: 'binary', maxLength: 300 }));

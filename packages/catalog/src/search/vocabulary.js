@@ -41,7 +41,7 @@ export function isOptionalWord(word) {
 }
 
 const MIN_COMPOUND_PART_LENGTH = 5;
-// Shorter words are too often one edit from a translation: "riot" and "rot".
+// Shorter words are too often one edit from a translation: "sport" and "sort" (black).
 const MIN_FUZZY_SYNONYM_LENGTH = 6;
 
 // Folded terms. A term of two words is written without the space.
