@@ -5,6 +5,7 @@ import { updateSettings } from '../actions/settings';
 import { useServices } from '../context/ServicesContext';
 import { useCommit } from '../hooks/useCommit';
 import { useMarket } from '../hooks/useMarket';
+import { sortPinnedFirst } from '../utils/lists';
 import { SearchSheet } from './SearchSheet';
 
 /** Lists the current market and the device's, then every other country by name. */
@@ -15,13 +16,9 @@ function listOptions(currentMarket, deviceMarket) {
       title: getMarketName(market),
       subtitle: market === deviceMarket ? 'Your phone’s region' : null,
       searchText: foldText(`${getMarketName(market)} ${market}`),
-      isPinned: market === currentMarket || market === deviceMarket,
     }))
     .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
-  return [
-    ...options.filter(({ isPinned }) => isPinned),
-    ...options.filter(({ isPinned }) => !isPinned),
-  ];
+  return sortPinnedFirst(options, ({ value }) => value === currentMarket || value === deviceMarket);
 }
 
 /** Chooses and stores the market. Choosing the device's own region follows the device again. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '../context/ThemeContext';
 import { useFormat } from '../hooks/useFormat';
 import { spacing } from '../styles';
+import { sampleItems } from '../utils/lists';
 import { ActionGradient, AppText, Column, Row } from './common';
 
 const MAX_BAR_COUNT = 40;
@@ -10,13 +11,6 @@ const MAX_LABELLED_BAR_COUNT = 8;
 const LEADING_LABEL_COUNT = 4;
 const MAX_SHORT_LABEL_LENGTH = 2;
 const MIN_BAR_HEIGHT = 4;
-
-/** Returns at most `MAX_BAR_COUNT` evenly spaced steps, including the first and the last. */
-function sampleSteps(steps) {
-  if (steps.length <= MAX_BAR_COUNT) return steps;
-  const stride = (steps.length - 1) / (MAX_BAR_COUNT - 1);
-  return Array.from({ length: MAX_BAR_COUNT }, (_, index) => steps[Math.round(index * stride)]);
-}
 
 function hasShortLabel(bar) {
   return String(bar.quota).length <= MAX_SHORT_LABEL_LENGTH;
@@ -51,7 +45,7 @@ function Bar({ step, height }) {
 export function StepsChart({ steps, height = 112, maxQuota, startCaption, endCaption }) {
   const styles = useStyles();
   const { formatNumber } = useFormat();
-  const bars = sampleSteps(steps);
+  const bars = sampleItems(steps, MAX_BAR_COUNT);
   const scale = height / (maxQuota ?? Math.max(1, ...bars.map(bar => bar.quota)));
   const leadingLabelCount = countLeadingLabels(bars);
   const gap = Math.min(spacing.sm, Math.ceil(48 / bars.length));

@@ -37,12 +37,16 @@ export async function readCurrentGeneration(storage) {
   return { version, generation, profile, months };
 }
 
+export function readTextOrNull(storage, key) {
+  return storage.getItem(key).catch(() => null);
+}
+
 /** Reads every device value. One that does not parse is omitted, since each can be refetched. */
 export async function readDeviceValues(storage) {
   const names = listDeviceValueNames(await storage.getAllKeys());
   const entries = await Promise.all(
     names.map(async name => {
-      const text = await storage.getItem(getDeviceKey(name)).catch(() => null);
+      const text = await readTextOrNull(storage, getDeviceKey(name));
       return [name, parseJsonOrNull(text)];
     })
   );

@@ -4,12 +4,9 @@ import { parseJsonOrNull } from '../utils/json';
 import { StorageError } from './errors';
 import { parseRecordKeys, POINTER_KEY } from './keys';
 import { joinPartitions } from './partitions';
+import { readTextOrNull } from './reader';
 import { createEmptyEvents, createEmptyRecords, mapCollections, pickProfile } from './records';
 import { FORMAT_VERSION } from './versions';
-
-function readTextOrNull(storage, key) {
-  return storage.getItem(key).catch(() => null);
-}
 
 // A generation's profile is written last, so the newest generation that has one is complete.
 function selectGeneration(recordKeys, pointer) {

@@ -1,8 +1,7 @@
+import { sortPinnedFirst } from './lists';
+
 /** Lists the favourite drinks, with the plan's usual drink first. */
 export function listFavoriteDrinks({ drinks, plan }) {
   const favorites = drinks.filter(drink => drink.favorite && !drink.removed);
-  return [
-    ...favorites.filter(drink => drink.id === plan?.usualDrinkId),
-    ...favorites.filter(drink => drink.id !== plan?.usualDrinkId),
-  ];
+  return sortPinnedFirst(favorites, drink => drink.id === plan?.usualDrinkId);
 }

@@ -1,3 +1,5 @@
+import { sortPinnedFirst } from '../../utils/lists';
+
 const BENEFITS = [
   {
     feature: 'coach',
@@ -40,10 +42,7 @@ const DEFAULT_HEADLINE = 'A little more help on the way down';
 
 /** Lists the benefits of Plus, starting with that of `feature` if there is one. */
 export function listBenefits(feature) {
-  return [
-    ...BENEFITS.filter(benefit => benefit.feature === feature),
-    ...BENEFITS.filter(benefit => benefit.feature !== feature),
-  ];
+  return sortPinnedFirst(BENEFITS, benefit => benefit.feature === feature);
 }
 
 export function getHeadline(feature) {

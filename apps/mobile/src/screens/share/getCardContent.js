@@ -1,5 +1,7 @@
 import { isOverQuota, listPlannedWeeks } from '@dwindle/taper';
 
+import { sampleItems } from '../../utils/lists';
+
 const MIN_STEP_COUNT = 7;
 const MAX_STEP_COUNT = 16;
 
@@ -23,13 +25,12 @@ function listSteps(progress) {
   const finalQuota = weeks.at(-1).quota;
   const finalIndex = weeks.findLastIndex(week => week.quota !== finalQuota) + 1;
   const lastIndex = Math.max(MIN_STEP_COUNT - 1, finalIndex);
-  const stepCount = Math.min(MAX_STEP_COUNT, lastIndex + 1);
   const maxQuota = Math.max(...weeks.map(week => week.quota));
 
-  return Array.from({ length: stepCount }, (_, stepIndex) => {
-    const week = weeks[Math.round((stepIndex * lastIndex) / (stepCount - 1))];
-    return { fraction: week.quota / maxQuota, isReached: week.index <= progress.currentWeek.index };
-  });
+  return sampleItems(weeks.slice(0, lastIndex + 1), MAX_STEP_COUNT).map(week => ({
+    fraction: week.quota / maxQuota,
+    isReached: week.index <= progress.currentWeek.index,
+  }));
 }
 
 /** Returns the `{ count, label, caption, steps }` of the Share Card. All but `steps` are text. */
