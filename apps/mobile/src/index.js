@@ -1,10 +1,10 @@
-import { reloadOnTimeZoneChange } from './services/timeZone';
-import { createLinks } from './services/links';
 import { registerRootComponent } from 'expo';
 import { useState } from 'react';
 
 import { App } from './App';
 import { createServices } from './services';
+import { createLinks } from './services/links';
+import { reloadOnTimeZoneChange } from './services/timeZone';
 
 const services = createServices(process.env.EXPO_PUBLIC_API_URL);
 

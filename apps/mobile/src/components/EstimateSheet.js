@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { useFormat } from '../hooks/useFormat';
 import { Button, Note, Sheet } from './common';
 import { IntakeField } from './planFields/IntakeField';
-import { useFormat } from '../hooks/useFormat';
 
 /** Closes with `{ cansPerDay }` or `{ isDeleted: true }`. */
 export function EstimateSheet({ estimate, canDelete = false, onClose }) {

@@ -1,8 +1,8 @@
 import { LIMITS } from '@dwindle/schemas';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, TextField } from './common';
 import { spacing } from '../styles';
+import { IconButton, TextField } from './common';
 
 export function SearchField({ value, onChangeText, ...fieldProps }) {
   const clearButton = (

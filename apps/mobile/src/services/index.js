@@ -1,4 +1,3 @@
-import { createScreenReader } from './screenReader';
 import { createCatalogClient, createCoachClient } from '@dwindle/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
@@ -12,6 +11,7 @@ import { createNetwork } from './network';
 import { createNotifier } from './notifier';
 import { createPhotoPicker } from './photoPicker';
 import { createPhotos } from './photos';
+import { createScreenReader } from './screenReader';
 import { createSharing } from './sharing';
 import { createSystemSettings } from './systemSettings';
 import { TimeInput } from './TimeInput';

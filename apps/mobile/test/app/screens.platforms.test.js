@@ -1,6 +1,6 @@
-import { CaffeineChart } from '../../src/screens/stats/caffeine/CaffeineChart';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { CaffeineChart } from '../../src/screens/stats/caffeine/CaffeineChart';
 import {
   advanceTime,
   failNextStorageRead,

@@ -1,5 +1,3 @@
-import { useSizeClass } from '../../hooks/useSizeClass';
-import { AutoFocusHeading } from './AutoFocusHeading';
 import { useContext } from 'react';
 import {
   KeyboardAvoidingView,
@@ -16,8 +14,10 @@ import { SheetClosingContext } from '../../context/SheetContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useEasedValue } from '../../hooks/useEasedValue';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { contentColumn, corners, durationsMs, sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
+import { AutoFocusHeading } from './AutoFocusHeading';
 import { Column } from './Column';
 import { SheetHandle } from './SheetHandle';
 import { IsOnCardContext } from './Surface';

@@ -1,8 +1,8 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { corners, fonts, sizes, spacing, typography } from '../../styles';
 import { AppText } from './AppText';
 import { Column } from './Column';

@@ -2,9 +2,9 @@ import { useId } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Polygon, Stop } from 'react-native-svg';
 
-import { MedalOrnaments } from './MedalOrnaments';
 import { useTheme } from '../../context/ThemeContext';
 import { fonts, THEMES } from '../../styles';
+import { MedalOrnaments } from './MedalOrnaments';
 
 // The drawing is centred on the origin. The plain view box is cropped to the hexagon.
 const FULL_VIEW_SIZE = 120;

@@ -1,4 +1,3 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { updateSettings } from '../../actions/settings';
 import { AppText, Column, IconButton } from '../../components/common';
 import { useSettings } from '../../context/StoreContext';
 import { useToast } from '../../context/ToastContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCommit } from '../../hooks/useCommit';
 import { useHaptics } from '../../hooks/useHaptics';
 import { spacing } from '../../styles';

@@ -1,7 +1,7 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEffect } from 'react';
 
 import { AppText, Button } from '../../components/common';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
 import { RESET_DURATION_S } from '../../utils/breathing';
 import { BreathingRing } from './BreathingRing';

@@ -1,8 +1,8 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, Row } from '../../components/common';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const LOOKUP_TEXT = 'Looking it up online…';
 
