@@ -1,6 +1,6 @@
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
-// react-native-android-widget exports this provider, so any installed app could read a person's
+// react-native-android-widget exports this provider, so any installed app could read a user's
 // figures from it. modules/widget-image-access grants access to launchers instead.
 const PROVIDER_ATTRIBUTES = {
   'android:name': 'com.reactnativeandroidwidget.RNWidgetImageProvider',

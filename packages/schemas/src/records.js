@@ -1,4 +1,4 @@
-// Stored format 1. Data in this format is on people's phones: a constraint may be relaxed, but
+// Stored format 1. Data in this format is on users' devices: a constraint may be relaxed, but
 // anything else needs a new format version and a migration.
 import { GOAL_TYPES, PACE_FACTORS, TRIGGERS } from './enums.js';
 import { LIMITS } from './limits.js';

@@ -26,7 +26,7 @@ export function createScreenReaderStandIn() {
   return { isEnabled: () => false, announceText() {}, focusView() {} };
 }
 
-/** Records in `openedUrls` where the app would have sent the person. */
+/** Records in `openedUrls` each URL that the app opens. */
 export function createSystemSettingsStandIn() {
   const openedUrls = [];
   return {

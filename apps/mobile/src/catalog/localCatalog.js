@@ -33,15 +33,15 @@ export function scheduleIndexing(state) {
   return () => clearTimeout(timeoutId);
 }
 
-/** Returns the person's entry for the can of `catalogDrink`, or `catalogDrink` if there is none. */
+/** Returns the user's entry for the can of `catalogDrink`, or `catalogDrink` if there is none. */
 export function preferOwnDrink(records, catalogDrink) {
   const ownDrinks = listOwnDrinks(records).filter(drink => isSameCan(drink, catalogDrink));
   return ownDrinks.find(drink => drink.caffeineBasis === 'own') ?? ownDrinks[0] ?? catalogDrink;
 }
 
 /**
- * Looks a 13-digit `barcode` up in the person's drinks, the cache and the bundled catalog.
- * Returns `{ drink, isCustomBarcode }` or null. Only the person's entry knows a custom barcode.
+ * Looks a 13-digit `barcode` up in the user's drinks, the cache and the bundled catalog.
+ * Returns `{ drink, isCustomBarcode }` or null. Only the user's entry knows a custom barcode.
  */
 export function findLocalDrink(state, barcode) {
   const { ownIndex, catalogIndexes } = getLocalIndexes(state);

@@ -44,7 +44,7 @@ export function TodayProvider({ children }) {
   return <TodayContext value={today}>{children}</TodayContext>;
 }
 
-/** Returns the person's current day as 'YYYY-MM-DD', and re-renders when it ends. */
+/** Returns the user's current day as 'YYYY-MM-DD', and re-renders when it ends. */
 export function useToday() {
   return useContext(TodayContext);
 }

@@ -1,6 +1,6 @@
 import { createEmptyRecords } from './records';
 
-// The purchase belongs to the person's store account, not to their data.
+// The purchase belongs to the user's store account, not to their data.
 const RETAINED_DEVICE_VALUES = ['subscription'];
 
 /**

@@ -3,7 +3,7 @@ import { Button, Sheet } from '../../components/common';
 import { Medal } from '../../components/medal/Medal';
 import { BADGE_NAMES } from './badgeNames';
 
-/** Closes with true when the person chooses to share the badge. */
+/** Closes with true when the user chooses to share the badge. */
 export function BadgeEarnedSheet({ days, onClose }) {
   const title = `${days}-day badge earned`;
   const footer = (

@@ -7,7 +7,7 @@ const EXPLANATION =
   `Each message goes to an AI model on Dwindle’s server, with the ${LIMITS.coachHistoryCount} ` +
   'messages before it and these figures.';
 
-/** Closes with 'grant' or 'revoke' when the person changes their consent. */
+/** Closes with 'grant' or 'revoke' when the user changes their consent. */
 export function SharingSheet({ summary, hasConsent, onClose }) {
   const footer = hasConsent ? (
     <>

@@ -7,7 +7,7 @@ import { useProgressGetter } from '../../hooks/useProgress';
 import { createCoachSummary } from './createCoachSummary';
 import { SharingSheet } from './SharingSheet';
 
-/** Returns the summary that is sent to the Coach, and the person's consent to sending it. */
+/** Returns the summary that is sent to the Coach, and the user's consent to sending it. */
 export function useCoachSharing() {
   const store = useStore();
   const commit = useCommit();

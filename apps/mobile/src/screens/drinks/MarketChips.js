@@ -5,7 +5,7 @@ import { MarketSheet } from '../../components/MarketSheet';
 import { useSheets } from '../../context/SheetContext';
 import { useMarket } from '../../hooks/useMarket';
 
-/** Switches between ranking by the person's market and by none. The selected chip changes market. */
+/** Switches between ranking by the user's market and by none. The selected chip changes market. */
 export function MarketChips({ isAllMarkets, onAllMarketsChange }) {
   const market = useMarket();
   const { openSheet } = useSheets();

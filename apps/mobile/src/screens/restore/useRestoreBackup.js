@@ -8,7 +8,7 @@ import { RestoreSheet } from './RestoreSheet';
 
 /**
  * Returns `startRestore()`, which picks a file and previews it.
- * It resolves with the restored records, or with null if the person cancels.
+ * It resolves with the restored records, or with null if the user cancels.
  */
 export function useRestoreBackup() {
   const { files } = useServices();

@@ -16,7 +16,7 @@ function AmountRow({ title, canCount, amount }) {
   );
 }
 
-/** Explains the savings total with the person's own figures. */
+/** Explains the savings total with the user's own figures. */
 export function CalculationSheet({ onClose }) {
   const progress = useProgress();
   const { formatCans, formatMoney } = useFormat();

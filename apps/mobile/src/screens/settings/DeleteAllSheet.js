@@ -2,7 +2,7 @@ import { Button, Note, Sheet } from '../../components/common';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useExport } from '../../hooks/useExport';
 
-/** Closes with true if the person confirms. */
+/** Closes with true if the user confirms. */
 export function DeleteAllSheet({ onClose }) {
   const { isPlus } = useEntitlements();
   const { exportBackup } = useExport();

@@ -13,7 +13,7 @@ function getHeadline({ currentStreak, badgeDays }) {
 function describeReduction({ plan, currentWeek }, { formatCans, formatNumber }) {
   const baseline = `${formatCans(plan.baselinePerWeek)} a week`;
   const { quota, adjusted } = currentWeek;
-  // The card claims the current quota only while the person is keeping to it.
+  // The card claims the current quota only while the user is keeping to it.
   const isReduced = quota < plan.baselinePerWeek && !adjusted && !isOverQuota(currentWeek);
   if (!isReduced) return `Stepping down from ${baseline}`;
   return `From ${baseline} to ${quota === 0 ? 'none' : formatNumber(quota)}`;

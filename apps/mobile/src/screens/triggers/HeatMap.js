@@ -47,7 +47,7 @@ function WeekdayRow({ name, hourCounts, hours, scaleCount }) {
   );
 }
 
-/** The weekday-by-hour grid of `events`. Its columns begin at the hour the person's day starts. */
+/** The weekday-by-hour grid of `events`. Its columns begin at the hour the user's day starts. */
 export function HeatMap({ events }) {
   const styles = useStyles();
   const { dayStartHour } = useSettings();

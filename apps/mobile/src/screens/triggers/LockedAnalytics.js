@@ -41,7 +41,7 @@ function HeatMapIllustration() {
   );
 }
 
-/** Explains Trigger Analytics to someone without Plus. */
+/** Explains Trigger Analytics to a user without Plus. */
 export function LockedAnalytics() {
   const runWithPlus = usePlusGate('analytics');
 

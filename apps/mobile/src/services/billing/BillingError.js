@@ -1,6 +1,6 @@
 /**
  * `code` is one of:
- * - 'cancelled': the person closed the store's dialog;
+ * - 'cancelled': the user closed the store's dialog;
  * - 'refused': the store declined the payment, or purchases are restricted;
  * - 'pending': the purchase awaits approval or payment;
  * - 'ineligible': the store offers this account no free trial;

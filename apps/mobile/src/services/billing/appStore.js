@@ -70,7 +70,7 @@ export function createAppStore(nativeModule) {
     return transactions.some(isPlusTransaction) ? 'expired' : 'none';
   }
 
-  // AppStore.sync() asks the person to sign in, so nothing but a restore may call it.
+  // AppStore.sync() asks the user to sign in, so nothing but a restore may call it.
   function syncPurchases() {
     return nativeModule.sync().catch(rethrowNativeError);
   }

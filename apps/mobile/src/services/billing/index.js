@@ -27,7 +27,7 @@ function createStoreAdapter(nativeModule) {
   return createGooglePlay(nativeModule, AsyncStorage);
 }
 
-// For queries only: a purchase or a sign-in waits for the person.
+// For queries only: a purchase or a sign-in waits for the user.
 function addTimeout(query) {
   return new Promise((resolve, reject) => {
     const timeoutId = setTimeout(
