@@ -1,4 +1,3 @@
-import { readLocale } from '../../src/services/locale';
 import { createBillingStandIn } from '../standIns/billing';
 import {
   createHapticsStandIn,
@@ -13,6 +12,7 @@ import { createWidgetsStandIn } from '../standIns/widgets';
 import { prepareBarcodeDecoder } from './barcodeDecoder';
 import { BrowserTimeInput } from './BrowserTimeInput';
 import { createBrowserFiles } from './files';
+import { readBrowserLocale } from './locale';
 import { createBrowserPhotoPicker } from './photoPicker';
 import { createBrowserPhotos } from './photos';
 import { createBrowserSharing } from './sharing';
@@ -30,7 +30,7 @@ export function createBrowserServices(devState) {
     files: createBrowserFiles(),
     haptics: createHapticsStandIn(),
     links: createLinksStandIn(),
-    locale: readLocale(),
+    locale: readBrowserLocale(),
     network: createNetworkStandIn(devState),
     notifier: createNotifierStandIn(devState),
     photoPicker: createBrowserPhotoPicker(),
