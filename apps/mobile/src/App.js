@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OverlayHost } from './components/OverlayHost';
 import { SplashGate } from './components/SplashGate';
+import { DoubleTapProvider } from './context/DoubleTapContext';
 import { ServicesContext } from './context/ServicesContext';
 import { SheetProvider } from './context/SheetContext';
 import { StoreProvider, useStoreState } from './context/StoreContext';
@@ -32,7 +33,9 @@ function AppContent() {
     <NavigationRoot>
       <ToastProvider>
         <SheetProvider>
-          <OverlayHost>{isReady ? <StackNavigator /> : <RecoveryScreen />}</OverlayHost>
+          <DoubleTapProvider>
+            <OverlayHost>{isReady ? <StackNavigator /> : <RecoveryScreen />}</OverlayHost>
+          </DoubleTapProvider>
           {isReady && <AppEffects />}
         </SheetProvider>
       </ToastProvider>

@@ -22,6 +22,7 @@ export function Stepper({ value, min, max, step, unit, onChange }) {
       <IconButton
         icon="remove"
         label="Fewer"
+        isRepeatable
         disabled={value <= min}
         onPress={() => changeValue(Math.max(min, value - step))}
         style={styles.button}
@@ -35,6 +36,7 @@ export function Stepper({ value, min, max, step, unit, onChange }) {
       <IconButton
         icon="add"
         label="More"
+        isRepeatable
         disabled={value >= max}
         onPress={() => changeValue(Math.min(max, value + step))}
         style={styles.button}

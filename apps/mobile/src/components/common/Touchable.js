@@ -1,17 +1,24 @@
 import { useRef, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS, useDoubleTapGuard } from '../../context/DoubleTapContext';
 import { useHaptics } from '../../hooks/useHaptics';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * The base of every control: a pressed state, a light haptic and double-tap protection.
  * When `onPress` returns a promise, presses are ignored until it settles, and for at least
- * `DOUBLE_TAP_INTERVAL_MS`. `onPress` receives no arguments.
+ * `DOUBLE_TAP_INTERVAL_MS`. `onPress` receives no arguments. `isRepeatable` accepts rapid presses.
  */
-export function Touchable({ onPress, disabled = false, role = 'button', style, ...otherProps }) {
+export function Touchable({
+  onPress,
+  disabled = false,
+  isRepeatable = false,
+  role = 'button',
+  style,
+  ...otherProps
+}) {
   const playHaptic = useHaptics();
+  const blockSecondTap = useDoubleTapGuard();
   const [isBusy, setIsBusy] = useState(false);
   // State lags by one render; the ref also blocks a second press within the same frame.
   const isLocked = useRef(false);
@@ -21,8 +28,9 @@ export function Touchable({ onPress, disabled = false, role = 'button', style, .
     setIsBusy(value);
   }
 
-  async function handlePress() {
+  async function handlePress(event) {
     if (isLocked.current) return;
+    if (!isRepeatable) blockSecondTap(event?.nativeEvent.pageY);
     playHaptic('tap');
     const result = onPress();
     if (typeof result?.then !== 'function') return;

@@ -36,6 +36,7 @@ function PeriodHeading({ period, onSelectDay }) {
         </Column>
         <IconButton
           isPlain
+          isRepeatable
           icon="chevron-back"
           label={`Previous ${period.unit}`}
           disabled={period.previousDay === null}
@@ -43,6 +44,7 @@ function PeriodHeading({ period, onSelectDay }) {
         />
         <IconButton
           isPlain
+          isRepeatable
           icon="chevron-forward"
           label={`Next ${period.unit}`}
           disabled={period.nextDay === null}
