@@ -33,3 +33,4 @@ export * from './TextField';
 export * from './TextLink';
 export * from './TimeField';
 export * from './Touchable';
+export * from './WarningBanner';
