@@ -7,14 +7,19 @@ import { formatDrinkFacts } from '../../utils/drinkFacts';
 import { CanIcon } from '../CanIcon';
 import { AutoFocusHeading, AppText, Column, Row, TextLink } from '../common';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 /** The top of a sheet about one drink. `children` are controls on the right. */
 export function DrinkHeading({ drink, onCorrect, children }) {
   const formatters = useFormat();
+  const title = getDrinkTitle(drink);
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'heading';
+
   return (
     <Row gap="md">
       <CanIcon drink={drink} height={56} />
       <Column fill>
-        <AutoFocusHeading variant="heading">{getDrinkTitle(drink)}</AutoFocusHeading>
+        <AutoFocusHeading variant={titleVariant}>{title}</AutoFocusHeading>
         <Row wrap style={styles.facts}>
           <AppText variant="small" tone="softInk">
             {formatDrinkFacts(drink, formatters)}

@@ -42,7 +42,6 @@ export function IntakeStep({ step, answers, onChange }) {
       step={step}
       title="How many cans on a usual day?"
       subtitle="Welcome to Dwindle. Five quick questions, and you have a plan that starts where you are."
-      secondaryButton={<Button label="Restore a backup" variant="plain" onPress={restoreBackup} />}
     >
       <Card gap="lg">
         <CanRow canCount={answers.cansPerDay} />
@@ -52,6 +51,12 @@ export function IntakeStep({ step, answers, onChange }) {
         </AppText>
       </Card>
       <Note icon="lock-closed-outline">No account. Your data stays on this phone.</Note>
+      <Button
+        label="Restore a backup"
+        variant="plain"
+        onPress={restoreBackup}
+        style={styles.restoreButton}
+      />
     </StepScreen>
   );
 }
@@ -59,4 +64,5 @@ export function IntakeStep({ step, answers, onChange }) {
 const styles = StyleSheet.create({
   cans: { minHeight: MAX_CAN_HEIGHT + 16, alignContent: 'center' },
   halfCan: { opacity: 0.4 },
+  restoreButton: { marginTop: 'auto' },
 });

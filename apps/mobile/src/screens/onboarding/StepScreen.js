@@ -40,7 +40,7 @@ function StepIndicator({ stepIndex }) {
 }
 
 /** The frame of one Onboarding step. `buttonProps` override those of the Continue button. */
-export function StepScreen({ step, title, subtitle, buttonProps, secondaryButton, children }) {
+export function StepScreen({ step, title, subtitle, buttonProps, children }) {
   const isFocused = useIsFocused();
   useBackButton(step.goBack, isFocused && step.index > 0);
 
@@ -54,12 +54,7 @@ export function StepScreen({ step, title, subtitle, buttonProps, secondaryButton
       <StepIndicator stepIndex={step.index} />
     </Row>
   );
-  const footer = (
-    <>
-      {secondaryButton}
-      <Button label="Continue" onPress={step.goForward} {...buttonProps} />
-    </>
-  );
+  const footer = <Button label="Continue" onPress={step.goForward} {...buttonProps} />;
 
   return (
     <Screen header={header} footer={footer}>
