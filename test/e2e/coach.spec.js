@@ -96,6 +96,18 @@ test('a failed message keeps its text for a retry', async ({ app, page }) => {
   await expect(app.getText('Long shift ahead')).toHaveCount(1);
 });
 
+test('a toast appears above the input', async ({ app, page }) => {
+  await openCoach(app);
+  await sendCoachMessage(app, 'Hello');
+  await app.tapButton('Report this reply');
+  await app.setDevValue('coachMode', 'failing');
+  await app.tapButton('Send report');
+
+  const toastBox = await page.getByRole('alert').boundingBox();
+  const inputBox = await getInput(app).boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(inputBox.y);
+});
+
 test('an overlong message says by how much to shorten it', async ({ app }) => {
   await openCoach(app);
   await app.fillField('Message', 'a'.repeat(1005));

@@ -7,11 +7,16 @@ const SCREEN_READER_DURATION_MS = 20_000;
 
 const CurrentToastContext = createContext(null);
 const ToastActionsContext = createContext(null);
+const FooterHeightContext = createContext(0);
 
 export function ToastProvider({ children }) {
   const { screenReader } = useServices();
   const [toast, setToast] = useState(null);
-  const actions = useMemo(() => ({ showToast: setToast, hideToast: () => setToast(null) }), []);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const actions = useMemo(
+    () => ({ showToast: setToast, hideToast: () => setToast(null), setFooterHeight }),
+    []
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -23,14 +28,16 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastActionsContext value={actions}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      <FooterHeightContext value={footerHeight}>
+        <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      </FooterHeightContext>
     </ToastActionsContext>
   );
 }
 
 /**
- * Returns `{ showToast, hideToast }`. A toast replaces the previous one and has the shape
- * `{ message, isError?, onUndo?, action?: { label, onPress } }`.
+ * Returns `{ showToast, hideToast, setFooterHeight }`. A toast replaces the previous one and has
+ * the shape `{ message, isError?, onUndo?, action?: { label, onPress } }`.
  */
 export function useToast() {
   return useContext(ToastActionsContext);
@@ -39,4 +46,9 @@ export function useToast() {
 /** Returns the visible toast, or null. */
 export function useCurrentToast() {
   return useContext(CurrentToastContext);
+}
+
+/** Returns the distance from the bottom inset to the top of the focused screen's footer, or 0. */
+export function useFooterHeight() {
+  return useContext(FooterHeightContext);
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { contentColumn, spacing } from '../../styles';
+import { ScreenFooter } from './ScreenFooter';
 
 /** The `contentContainerStyle` for a list inside a `Screen` with `isScrollable={false}`. */
 export const screenContentStyle = {
@@ -17,18 +18,21 @@ export const screenContentStyle = {
 /**
  * The frame of every screen: backdrop, safe areas, keyboard avoidance, and a fixed `header` and
  * `footer` around scrolling content. On a tab (`isTab`) the tab bar covers the bottom inset.
+ * Without either, content scrolls under that inset, so a list adds it to its own padding.
  */
 export function Screen({ header, footer, isTab = false, isScrollable = true, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFooterInline = useSizeClass().hasCompactHeight && isScrollable && !isTab;
+  const hasFixedFooter = Boolean(footer) && !isFooterInline;
   const bottomInset = isTab ? 0 : insets.bottom;
   const safeArea = {
     paddingTop: insets.top + spacing.sm,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: bottomInset,
+    paddingBottom: hasFixedFooter ? bottomInset : 0,
   };
+  const contentInset = { paddingBottom: spacing.xxl + (hasFixedFooter ? 0 : bottomInset) };
 
   return (
     <LinearGradient colors={colors.backdrop} style={[styles.fill, safeArea]}>
@@ -38,7 +42,7 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, contentInset]}
           >
             {children}
             {isFooterInline && footer}
@@ -46,7 +50,7 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {!isFooterInline && footer && <View style={styles.footer}>{footer}</View>}
+        {hasFixedFooter && <ScreenFooter isAboveTabBar={isTab}>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </LinearGradient>
   );
@@ -61,11 +65,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   content: { ...screenContentStyle, flexGrow: 1, gap: spacing.md },
-  footer: {
-    ...contentColumn,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-    gap: spacing.sm,
-  },
 });

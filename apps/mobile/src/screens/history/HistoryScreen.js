@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, Screen, screenContentStyle, ScreenHeader } from '../../components/common';
 import { useRecords } from '../../context/StoreContext';
@@ -11,6 +12,7 @@ function renderEntry({ item }) {
 }
 
 export function HistoryScreen({ navigation }) {
+  const insets = useSafeAreaInsets();
   const drinkLogs = useRecords('drinkLogs');
   const estimates = useRecords('estimates');
   const entries = useMemo(() => listHistoryEntries(drinkLogs, estimates), [drinkLogs, estimates]);
@@ -26,7 +28,7 @@ export function HistoryScreen({ navigation }) {
         initialNumToRender={3}
         maxToRenderPerBatch={4}
         windowSize={7}
-        contentContainerStyle={screenContentStyle}
+        contentContainerStyle={[screenContentStyle, { paddingBottom: insets.bottom }]}
         ListEmptyComponent={
           <EmptyState
             icon="time-outline"
