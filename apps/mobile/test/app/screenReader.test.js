@@ -44,5 +44,5 @@ test('Undo stays available for longer than 5 seconds', async () => {
 test('a switch has the label prop that the native view reads', async () => {
   await pressControl('Settings');
 
-  expect(screen.getByRole('switch', { name: 'Haptics' })).toHaveProp('accessibilityLabel');
+  expect(screen.getByRole('switch', { name: 'Vibration' })).toHaveProp('accessibilityLabel');
 });

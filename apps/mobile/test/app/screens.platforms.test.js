@@ -26,7 +26,7 @@ test.each([
   ['Daily caffeine limit', 'Today', ['Settings', /^Daily caffeine limit/]],
   ['When does your day start?', 'Today', ['Settings', /^Day starts at/]],
   ['Delete all data?', 'Today', ['Settings', 'Delete all data']],
-  ['Your drinks', 'Today', ['Settings', 'Your own drinks']],
+  ['Your drinks', 'Today', ['Settings', 'Your drinks']],
   ['Privacy policy', 'Today', ['Settings', 'About Dwindle', 'Privacy policy']],
   ['Monster Mango Loco', 'Today', ['Log drink', 'Monster Mango Loco', /^When/]],
   ['Custom drink', 'Today', ['Log drink', 'Custom drink']],
