@@ -6,7 +6,7 @@ import { getWeekOf, getWeekRange } from '../weeks.js';
 export const MIN_TREND_DAY_COUNT = 3;
 
 /** True from the third day of the plan, when trends, the projection and tips are first shown. */
-export function hasEnoughData(progress) {
+export function hasTrendData(progress) {
   return progress.dayIndex + 1 >= MIN_TREND_DAY_COUNT;
 }
 

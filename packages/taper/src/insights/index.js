@@ -1,7 +1,7 @@
 export {
   getCaffeinePeriod,
   getCaffeineTrend,
-  hasEnoughData,
+  hasTrendData,
   MIN_TREND_DAY_COUNT,
 } from './caffeinePeriods.js';
 export { DAY_PARTS, getDayPart, HOURS_PER_DAY, sumCaffeineByDayPart } from './dayParts.js';

@@ -1,5 +1,5 @@
 import { findCaffeineRise } from '../caffeineRise.js';
-import { hasEnoughData } from './caffeinePeriods.js';
+import { hasTrendData } from './caffeinePeriods.js';
 import { getDayPart } from './dayParts.js';
 import { findPeakWindow } from './triggerPatterns.js';
 import { listTopTriggers } from './triggers.js';
@@ -23,7 +23,7 @@ function createTriggerTopic(events, trigger) {
  */
 export function listTipTopics(progress, events, currentHour) {
   const generalTopic = { kind: 'general', dayPart: getDayPart(currentHour) };
-  if (!hasEnoughData(progress)) return [generalTopic];
+  if (!hasTrendData(progress)) return [generalTopic];
 
   const rise = findCaffeineRise(progress);
   return [

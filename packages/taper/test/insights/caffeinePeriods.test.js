@@ -2,7 +2,7 @@ import {
   getCaffeinePeriod,
   getCaffeineTrend,
   getDayPart,
-  hasEnoughData,
+  hasTrendData,
   sumCaffeineByDayPart,
 } from '../../src/index.js';
 import {
@@ -27,7 +27,7 @@ test.each([
   [1, false],
   [2, true],
 ])('on day index %d, having enough data is %s', (dayIndex, expected) => {
-  expect(hasEnoughData(deriveOnDay(dayIndex))).toBe(expected);
+  expect(hasTrendData(deriveOnDay(dayIndex))).toBe(expected);
 });
 
 describe('a day', () => {

@@ -12,7 +12,7 @@ function CurrentStep() {
   if (craving.outcome === 'resisted')
     return <ResistedStep craving={craving} onClose={closeReset} />;
   return (
-    <OutcomeStep onResisted={saveAsResisted} onNotPassed={openSlipSheet} onClose={closeReset} />
+    <OutcomeStep onResisted={saveAsResisted} onNotResisted={openSlipSheet} onClose={closeReset} />
   );
 }
 

@@ -7,7 +7,7 @@ import { RESET_DURATION_S } from '../../utils/breathing';
 import { BreathingRing } from './BreathingRing';
 import { ResetFrame } from './ResetFrame';
 
-export function OutcomeStep({ onResisted, onNotPassed, onClose }) {
+export function OutcomeStep({ onResisted, onNotResisted, onClose }) {
   const playHaptic = useHaptics();
 
   useAnnouncement('Time is up. Passed?');
@@ -18,7 +18,7 @@ export function OutcomeStep({ onResisted, onNotPassed, onClose }) {
   const footer = (
     <>
       <Button label="Yes" onPress={onResisted} />
-      <Button label="No" variant="secondary" onPress={onNotPassed} />
+      <Button label="No" variant="secondary" onPress={onNotResisted} />
     </>
   );
 

@@ -5,7 +5,6 @@ import { AppText, Card, IconCircle, Row, Screen, ScreenHeader } from '../../comp
 import { PRIVACY_POLICY } from './privacyPolicy';
 import { TERMS_OF_USE } from './termsOfUse';
 
-// A section is focusable, so that a hardware keyboard can scroll the document.
 function DocumentSection({ icon, heading, paragraphs }) {
   return (
     <Card gap="sm">

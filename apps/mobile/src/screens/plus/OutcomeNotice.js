@@ -1,12 +1,12 @@
 import { WarningBanner } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { describeOutcome } from './billingTexts';
+import { describeBillingOutcome } from './billingTexts';
 
-/** Explains why a billing request unlocked nothing. `code` is a key of `describeOutcome`. */
+/** Explains why a billing request unlocked nothing. `code` is a key of `describeBillingOutcome`. */
 export function OutcomeNotice({ code }) {
   const { billing } = useServices();
-  const { icon, title, message } = describeOutcome(code, billing.storeName);
+  const { icon, title, message } = describeBillingOutcome(code, billing.storeName);
 
   useAnnouncement(`${title}. ${message}`);
 

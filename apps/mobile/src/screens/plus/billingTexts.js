@@ -6,7 +6,7 @@ export function describePrice({ price, period: { unit, count } }) {
 }
 
 /** Returns `{ icon, title, message }` for a BillingError code, or for 'nothingToRestore'. */
-export function describeOutcome(code, storeName) {
+export function describeBillingOutcome(code, storeName) {
   const outcomes = {
     cancelled: {
       icon: 'close-circle-outline',

@@ -3,7 +3,7 @@ import { useSheets } from '../../context/SheetContext';
 import { useToast } from '../../context/ToastContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { pickBackup } from '../../storage';
-import { describeRefusal } from './describeRefusal';
+import { describeBackupError } from './describeBackupError';
 import { RestoreSheet } from './RestoreSheet';
 
 /**
@@ -20,7 +20,7 @@ export function useRestoreBackup() {
     try {
       return await pickBackup(files);
     } catch (error) {
-      const prompt = { ...describeRefusal(error), confirmLabel: 'Choose another file' };
+      const prompt = { ...describeBackupError(error), confirmLabel: 'Choose another file' };
       return (await requestConfirmation(prompt)) ? pickValidBackup() : null;
     }
   }

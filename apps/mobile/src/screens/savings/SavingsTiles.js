@@ -1,4 +1,4 @@
-import { getYearlyProjection, hasEnoughData } from '@dwindle/taper';
+import { getYearlyProjection, hasTrendData } from '@dwindle/taper';
 
 import { StatTile, StatTileRow } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
@@ -17,7 +17,7 @@ export function SavingsTiles() {
         value={formatNumber(cansAvoided)}
         label={cansAvoided === 1 ? 'can avoided' : 'cans avoided'}
       />
-      {hasEnoughData(progress) ? (
+      {hasTrendData(progress) ? (
         <StatTile
           value={formatWholeMoney(getYearlyProjection(progress))}
           label="a year at this pace"

@@ -4,7 +4,7 @@ import { ListCard, ListRow, SectionHeader } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
-import { describeOutcome, PLUS_STATUS_BY_STATE } from '../plus/billingTexts';
+import { describeBillingOutcome, PLUS_STATUS_BY_STATE } from '../plus/billingTexts';
 import { useBillingRequest } from '../plus/useBillingRequest';
 
 const STATUS_ROW_BY_STATE = {
@@ -27,7 +27,7 @@ export function PlusSettings() {
       showToast({ message: 'Plus is restored.' });
       return;
     }
-    const { title, message } = describeOutcome(outcome, billing.storeName);
+    const { title, message } = describeBillingOutcome(outcome, billing.storeName);
     showToast({ message: `${title}. ${message}`, isError: true });
   }
 

@@ -1,4 +1,4 @@
-import { hasEnoughData } from '@dwindle/taper';
+import { hasTrendData } from '@dwindle/taper';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -37,7 +37,7 @@ function StatsHeader() {
 }
 
 export function StatsScreen() {
-  const hasTrends = hasEnoughData(useProgress());
+  const hasTrends = hasTrendData(useProgress());
   const [unit, setUnit] = useState(hasTrends ? 'week' : 'day');
   const hasChart = hasTrends || unit === 'day';
 

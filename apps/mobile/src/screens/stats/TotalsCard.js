@@ -1,4 +1,4 @@
-import { getYearlyProjection, hasEnoughData } from '@dwindle/taper';
+import { getYearlyProjection, hasTrendData } from '@dwindle/taper';
 
 import { ListCard, ListRow } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
@@ -16,7 +16,7 @@ export function TotalsCard() {
         title={`${formatCans(progress.cansAvoided)} avoided`}
         subtitle={`Against ${formatNumber(progress.plan.baselinePerWeek)} a week before`}
       />
-      {hasEnoughData(progress) && (
+      {hasTrendData(progress) && (
         <ListRow
           icon="wallet-outline"
           title={`${formatWholeMoney(getYearlyProjection(progress))} a year`}

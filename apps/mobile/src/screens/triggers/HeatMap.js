@@ -30,9 +30,9 @@ function WeekdayRow({ name, hourCounts, hours, scaleCount }) {
   const styles = useStyles();
   const { formatCount, formatHour } = useFormat();
   const totalCount = hourCounts.reduce((total, count) => total + count, 0);
-  const busiestTime = formatHour(hourCounts.indexOf(Math.max(...hourCounts)));
+  const peakTime = formatHour(hourCounts.indexOf(Math.max(...hourCounts)));
   const summary =
-    totalCount === 0 ? 'none' : `${formatCount(totalCount, 'craving')}, busiest at ${busiestTime}`;
+    totalCount === 0 ? 'none' : `${formatCount(totalCount, 'craving')}, busiest at ${peakTime}`;
 
   return (
     <Row accessible role="img" aria-label={`${name}: ${summary}`} style={styles.cells}>

@@ -11,7 +11,7 @@ import { createId } from '../../../utils/ids';
 import { NoticeCard } from './NoticeCard';
 
 const PRESETS = [0, 0.5, 1, 2, 3, 4, 6];
-const DEFAULT_OTHER_ANSWER = 5;
+const DEFAULT_CANS_PER_DAY = 5;
 
 export function AbsenceNotice({ notice: { absence } }) {
   const commitUsage = useUsageCommit();
@@ -31,8 +31,8 @@ export function AbsenceNotice({ notice: { absence } }) {
     });
   }
 
-  async function requestOtherAnswer() {
-    const estimate = { ...absence, cansPerDay: DEFAULT_OTHER_ANSWER };
+  async function openEstimateSheet() {
+    const estimate = { ...absence, cansPerDay: DEFAULT_CANS_PER_DAY };
     const result = await openSheet(EstimateSheet, { estimate });
     if (result) await saveAnswer(result.cansPerDay);
   }
@@ -52,7 +52,7 @@ export function AbsenceNotice({ notice: { absence } }) {
             onPress={() => saveAnswer(cansPerDay)}
           />
         ))}
-        <Chip label="Other" onPress={requestOtherAnswer} />
+        <Chip label="Other" onPress={openEstimateSheet} />
       </Row>
     </NoticeCard>
   );

@@ -3,7 +3,7 @@ import { MAX_BACKUP_BYTES } from '../../storage';
 const BYTES_PER_MEGABYTE = 1_000_000;
 const FILE_NAME_HINT = 'Look for a file whose name starts with “dwindle-backup”.';
 
-const REFUSAL_BY_CODE = {
+const TEXTS_BY_ERROR_CODE = {
   empty: {
     title: 'That file is empty',
     advice: 'It may not have finished downloading.',
@@ -34,14 +34,14 @@ const REFUSAL_BY_CODE = {
   },
 };
 
-const UNREADABLE_REFUSAL = {
+const READ_ERROR_TEXTS = {
   title: 'That file could not be read',
   advice: `It may still be in the cloud, or not be a text file. ${FILE_NAME_HINT}`,
 };
 
 /** Returns the `title` and `message` for an error from picking or parsing a backup file. */
-export function describeRefusal({ code, path }) {
-  const { title, advice } = REFUSAL_BY_CODE[code] ?? UNREADABLE_REFUSAL;
+export function describeBackupError({ code, path }) {
+  const { title, advice } = TEXTS_BY_ERROR_CODE[code] ?? READ_ERROR_TEXTS;
   const location = path && `The first problem is at ${path.replaceAll('/', ' › ')}.`;
   const message = [advice, location, 'Nothing on this phone has changed.']
     .filter(Boolean)
