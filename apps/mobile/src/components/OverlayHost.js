@@ -1,9 +1,9 @@
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SheetClosingContext, useSheetStack } from '../context/SheetContext';
 import { useCurrentToast } from '../context/ToastContext';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { durationsMs } from '../styles';
 import { Toast } from './Toast';
 

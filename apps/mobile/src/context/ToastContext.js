@@ -1,5 +1,6 @@
-import { useServices } from './ServicesContext';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+
+import { useServices } from './ServicesContext';
 
 const TOAST_DURATION_MS = 5000;
 // Leaves time to hear the message and to navigate to its buttons.

@@ -1,6 +1,6 @@
-import { useServices } from '../../context/ServicesContext';
 import { StyleSheet } from 'react-native';
 
+import { useServices } from '../../context/ServicesContext';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText } from './AppText';
 import { Column } from './Column';

@@ -1,4 +1,3 @@
-import { useBackButton } from '../../hooks/useBackButton';
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -14,6 +13,7 @@ import {
   Screen,
 } from '../../components/common';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { corners, sizes } from '../../styles';
 
 const QUESTION_COUNT = 5;
