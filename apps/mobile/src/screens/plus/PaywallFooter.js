@@ -5,13 +5,14 @@ import { AppText, Button, Column, Row, TextLink } from '../../components/common'
 import { useServices } from '../../context/ServicesContext';
 import { spacing } from '../../styles';
 import { OfferPanel } from './OfferPanel';
-import { useBillingRequest } from './useBillingRequest';
 
-/** The offer, or for a subscriber the way to cancel, above the links that the stores require. */
-export function PaywallFooter({ isSubscriber }) {
+/**
+ * The offer, or for a subscriber the way to cancel, above the links that the stores require.
+ * `request` is the result of `useBillingRequest`.
+ */
+export function PaywallFooter({ isSubscriber, request }) {
   const navigation = useNavigation();
   const { billing, systemSettings } = useServices();
-  const request = useBillingRequest();
 
   function openSubscriptions() {
     return systemSettings.openUrl(billing.manageUrl);

@@ -9,6 +9,7 @@ import { getHeadline, listBenefits } from './benefits';
 import { PLUS_STATUS_BY_STATE } from './billingTexts';
 import { PaywallFooter } from './PaywallFooter';
 import { PaywallHero } from './PaywallHero';
+import { useBillingRequest } from './useBillingRequest';
 
 // Below this window height, divided by the font scale, a fixed footer would cover the benefits.
 const MIN_HEIGHT_FOR_FIXED_FOOTER = 560;
@@ -34,12 +35,14 @@ export function PaywallScreen({ navigation, route }) {
   const feature = route.params?.feature;
   const { isPlus, subscriptionState } = useEntitlements();
   const [hadPlusOnOpen] = useState(isPlus);
+  // Owned here because a rotation can remount the footer.
+  const request = useBillingRequest();
   const { height, fontScale } = useWindowDimensions();
   useCloseOnUnlock(!hadPlusOnOpen);
 
   const isSubscriber = hadPlusOnOpen && isPlus;
   const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
-  const footer = <PaywallFooter isSubscriber={isSubscriber} />;
+  const footer = <PaywallFooter isSubscriber={isSubscriber} request={request} />;
 
   return (
     <Screen
