@@ -75,5 +75,5 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.ink,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1, marginVertical: spacing.sm },
 }));
