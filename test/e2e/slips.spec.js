@@ -35,6 +35,14 @@ test('acceptance 2: 2 cans at 10 of 11 hold next week and break the streak, not 
   await expect(page.getByText('13 badge days')).toBeVisible();
 });
 
+test('after a slip at a quota of 0, Today shows the badge days that are kept', async ({ app }) => {
+  await app.launch({ sample: { dayCount: 120 } });
+  await app.tapButton(USUAL_CHIP);
+  await app.tapButton('Save and carry on');
+
+  await expect(app.getControl(/^0 days free.*You keep your 120 badge days/)).toBeVisible();
+});
+
 test('a chip that reaches the quota exactly opens no Slip Sheet', async ({ app, page }) => {
   await app.launch({ sample: TEN_OF_ELEVEN });
   await app.tapButton(USUAL_CHIP);

@@ -10,7 +10,7 @@ const NAME_BY_WEEK_OFFSET = { '-1': 'Last week', 0: 'This week', 1: 'Next' };
 function getHeadline(progress, week, formatNumber) {
   if (!isOverQuota(week)) return 'This fits your week. Your plan is unchanged.';
   const quota = formatNumber(week.quota);
-  if (week.quota <= getTargetQuota(progress.schedule)) return `Your plan carries on at ${quota}`;
+  if (week.quota <= getTargetQuota(progress.schedule)) return 'Your plan carries on as it is';
   return `Your plan gives you another week at ${quota}`;
 }
 

@@ -20,7 +20,8 @@ export function SlipSheet({ log, drink, secondaryButton, onSave, onClose, childr
 
   const week = getWeekOf(progress, log.day);
   const weekName = week === progress.currentWeek ? 'this week' : `in week ${week.index}`;
-  const total = `${formatNumber(week.used)} of ${formatNumber(week.quota)} ${weekName}`;
+  const quotaText = week.quota > 0 ? ` of ${formatNumber(week.quota)}` : '';
+  const total = `${formatNumber(week.used)}${quotaText} ${weekName}`;
 
   async function saveTrigger() {
     if (await onSave({ trigger: draft.trigger, note: draft.note })) onClose(true);

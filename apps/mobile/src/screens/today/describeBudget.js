@@ -11,10 +11,16 @@ function getStatus({ currentWeek, isAtTarget }) {
   return isAtTarget ? AT_TARGET : ON_BUDGET;
 }
 
-function getDetail(progress, { formatDay, formatNumber }) {
-  const { currentWeek, nextWeek, plan } = progress;
-  if (currentWeek.quota === 0)
-    return `You started at ${formatNumber(plan.baselinePerWeek)} a week.`;
+function getZeroQuotaDetail({ currentWeek, badgeDays, plan }, { formatCount, formatNumber }) {
+  // A slip resets both the ring and the streak, so the text names what it does not reset.
+  if (isOverQuota(currentWeek)) return `You keep your ${formatCount(badgeDays, 'badge day')}.`;
+  return `You started at ${formatNumber(plan.baselinePerWeek)} a week.`;
+}
+
+function getDetail(progress, formatters) {
+  const { formatDay, formatNumber } = formatters;
+  const { currentWeek, nextWeek } = progress;
+  if (currentWeek.quota === 0) return getZeroQuotaDetail(progress, formatters);
   if (isOverQuota(currentWeek)) return `Next week stays at ${formatNumber(nextWeek.quota)}.`;
   // Any further can is a slip, even one within today's share.
   if (currentWeek.used === currentWeek.quota) {
