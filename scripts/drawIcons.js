@@ -6,7 +6,7 @@ import { chromium } from '@playwright/test';
 import { getLaunchOptions } from '../test/e2e/support/browser.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../apps/mobile/assets');
-const INK = '#33261F';
+const FOREGROUND_COLOR = '#33261F';
 
 /** Three falling steps and a dot. The first step is a can, with its rim. */
 function drawSteps(color, scale) {
@@ -24,14 +24,14 @@ function drawTile(cornerRadius) {
       <stop stop-color="#F9C163"/><stop offset="1" stop-color="#F5964B"/>
     </linearGradient>
     <rect width="100" height="100" rx="${cornerRadius}" fill="url(#action)"/>
-    ${drawSteps(INK, 0.95)}`;
+    ${drawSteps(FOREGROUND_COLOR, 0.95)}`;
 }
 
 const IMAGES = [
   { name: 'icon', size: 1024, drawing: drawTile(0) },
   { name: 'splash-icon', size: 512, drawing: drawTile(24) },
   { name: 'logo', size: 256, drawing: drawTile(26) },
-  { name: 'adaptive-icon', size: 1024, drawing: drawSteps(INK, 0.6) },
+  { name: 'adaptive-icon', size: 1024, drawing: drawSteps(FOREGROUND_COLOR, 0.6) },
   { name: 'monochrome-icon', size: 1024, drawing: drawSteps('#FFFFFF', 0.6) },
   { name: 'notification-icon', size: 96, drawing: drawSteps('#FFFFFF', 1.3) },
 ];

@@ -7,7 +7,7 @@ export function BrowserTimeInput({ label, value, onChange }) {
     height: sizes.touchTarget,
     border: 0,
     background: 'transparent',
-    color: colors.ink,
+    color: colors.foreground,
     colorScheme: isDark ? 'dark' : 'light',
     font: `16px ${fonts.semiBold}`,
   };

@@ -22,19 +22,19 @@ function BudgetSummary({ today, colors }) {
         color={ringColor}
         trackColor={colors.line}
       >
-        <WatchText size={24} color={colors.ink} isHeavy>
+        <WatchText size={24} color={colors.foreground} isHeavy>
           {ringValue}
         </WatchText>
-        <WatchText size={11} color={colors.softInk}>
+        <WatchText size={11} color={colors.muted}>
           {ringCaption}
         </WatchText>
       </WatchRing>
       <View style={styles.streak}>
         <Ionicons name="flame" size={18} color={colors.link} />
-        <WatchText size={24} color={colors.ink} isHeavy>
+        <WatchText size={24} color={colors.foreground} isHeavy>
           {today.streak}
         </WatchText>
-        <WatchText color={colors.softInk}>day streak</WatchText>
+        <WatchText color={colors.muted}>day streak</WatchText>
       </View>
     </View>
   );
@@ -69,14 +69,14 @@ export function WatchHome({ plan, today, queuedCount, colors, onLog, onCraving }
       {today ? (
         <BudgetSummary today={today} colors={colors} />
       ) : (
-        <WatchText color={colors.softInk}>
+        <WatchText color={colors.muted}>
           Open Dwindle on your iPhone to {plan ? 'catch up' : 'make your plan'}.
         </WatchText>
       )}
       {favorite && <LogButton favorite={favorite} colors={colors} onLog={onLog} />}
       <WatchButton title="Craving" icon="leaf-outline" colors={colors} onPress={onCraving} />
       {queuedCount > 0 && (
-        <WatchText color={colors.softInk}>{queuedCount} waiting for your iPhone</WatchText>
+        <WatchText color={colors.muted}>{queuedCount} waiting for your iPhone</WatchText>
       )}
     </>
   );

@@ -38,10 +38,10 @@ function BreathingRing({ elapsedSeconds, colors }) {
       trackColor={colors.card}
     >
       <View style={[styles.breath, breathStyle]} />
-      <WatchText size={16} color={colors.ink} isHeavy>
+      <WatchText size={16} color={colors.foreground} isHeavy>
         {label}
       </WatchText>
-      <WatchText color={colors.softInk}>{formatRemainingTime(elapsedSeconds)}</WatchText>
+      <WatchText color={colors.muted}>{formatRemainingTime(elapsedSeconds)}</WatchText>
     </WatchRing>
   );
 }
@@ -51,7 +51,7 @@ function OutcomePrompt({ favorite, colors, onRestart, onOutcome }) {
   if (!hasAnsweredNo) {
     return (
       <>
-        <WatchText size={20} color={colors.ink} isHeavy>
+        <WatchText size={20} color={colors.foreground} isHeavy>
           Passed?
         </WatchText>
         <WatchButton
@@ -72,7 +72,7 @@ function OutcomePrompt({ favorite, colors, onRestart, onOutcome }) {
   }
   return (
     <>
-      <WatchText size={20} color={colors.ink} isHeavy>
+      <WatchText size={20} color={colors.foreground} isHeavy>
         That happens.
       </WatchText>
       <WatchButton
@@ -113,7 +113,7 @@ export function WatchReset({ clock, favorite, colors, onFinish }) {
   return (
     <>
       <Pressable role="button" aria-label="Close" onPress={() => finishReset()}>
-        <Ionicons name="close-circle" size={30} color={colors.softInk} />
+        <Ionicons name="close-circle" size={30} color={colors.muted} />
       </Pressable>
       {elapsedSeconds < RESET_DURATION_S ? (
         <BreathingRing elapsedSeconds={elapsedSeconds} colors={colors} />

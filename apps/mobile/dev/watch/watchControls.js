@@ -13,7 +13,7 @@ export function WatchText({ size = 13, isHeavy = false, color, children }) {
 }
 
 export function WatchButton({ title, label = title, icon, isPrimary = false, colors, onPress }) {
-  const color = isPrimary ? colors.onAction : colors.ink;
+  const color = isPrimary ? colors.onAction : colors.foreground;
   return (
     <Pressable role="button" aria-label={label} onPress={onPress}>
       <LinearGradient

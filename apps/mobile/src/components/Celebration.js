@@ -84,7 +84,7 @@ export function Celebration({ title, message, children }) {
         <Animated.View style={scaleStyle}>{children}</Animated.View>
       </View>
       <AutoFocusHeading align="center">{title}</AutoFocusHeading>
-      <AppText tone="softInk" align="center">
+      <AppText tone="muted" align="center">
         {message}
       </AppText>
     </Column>

@@ -16,7 +16,7 @@ export function FavoriteButton({ drink }) {
       aria-checked={isFavorite}
       label={`Favourite ${getDrinkTitle(drink)}`}
       icon={isFavorite ? 'star' : 'star-outline'}
-      tone={isFavorite ? 'link' : 'softInk'}
+      tone={isFavorite ? 'link' : 'muted'}
       onPress={() => commit(setFavorite, { drink, favorite: !isFavorite })}
     />
   );

@@ -9,7 +9,7 @@ export function SearchField({ value, onChangeText, ...fieldProps }) {
     <IconButton
       isPlain
       icon="close-circle"
-      tone="softInk"
+      tone="muted"
       label="Clear search"
       onPress={() => onChangeText('')}
       style={styles.clearButton}

@@ -72,7 +72,7 @@ export function StepsChart({ steps, height = 112, maxQuota, startCaption, endCap
       {bars[0].caption && (
         <Row align="flex-start" style={{ gap }}>
           {bars.map((step, index) => (
-            <AppText key={index} variant="caption" tone="softInk" style={styles.caption}>
+            <AppText key={index} variant="caption" tone="muted" style={styles.caption}>
               {step.caption}
             </AppText>
           ))}
@@ -80,10 +80,10 @@ export function StepsChart({ steps, height = 112, maxQuota, startCaption, endCap
       )}
       {startCaption && (
         <Row justify="space-between">
-          <AppText variant="caption" tone="softInk">
+          <AppText variant="caption" tone="muted">
             {startCaption}
           </AppText>
-          <AppText variant="caption" tone="softInk">
+          <AppText variant="caption" tone="muted">
             {endCaption}
           </AppText>
         </Row>

@@ -33,10 +33,10 @@ export function Toast({ toast, isAtTop }) {
   return (
     <View style={[styles.container, position]}>
       <Animated.View role={toast.isError ? 'alert' : 'status'} style={[styles.toast, fadeStyle]}>
-        {toast.isError && <Icon name="alert-circle" tone="onInk" />}
+        {toast.isError && <Icon name="alert-circle" tone="onForeground" />}
         <AppText
           variant="label"
-          tone="onInk"
+          tone="onForeground"
           numberOfLines={isAtTop && !toast.isError ? MAX_LINE_COUNT_AT_TOP : undefined}
           style={styles.message}
         >
@@ -47,7 +47,7 @@ export function Toast({ toast, isAtTop }) {
             key={action.label}
             label={action.label}
             variant="bodyStrong"
-            tone="onInk"
+            tone="onForeground"
             onPress={() => runAction(action)}
           />
         ))}
@@ -72,7 +72,7 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.foreground,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
   message: { flex: 1, marginVertical: spacing.sm },

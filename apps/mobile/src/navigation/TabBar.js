@@ -23,7 +23,7 @@ export function TabBar({ state, navigation, insets }) {
         <View role="tablist" style={styles.tabs}>
           {state.routes.map(({ key, name }, index) => {
             const isSelected = index === state.index;
-            const tone = isSelected ? 'link' : 'softInk';
+            const tone = isSelected ? 'link' : 'muted';
             const icon = isSelected ? ICON_BY_TAB[name] : `${ICON_BY_TAB[name]}-outline`;
             return (
               <Touchable

@@ -25,8 +25,8 @@ function listConfirmedIds(watchReceipts) {
     .map(receipt => receipt.id);
 }
 
-function pickColors({ backdrop, action, onAction, card, line, ink, softInk, link, green }) {
-  return { backdrop, action, onAction, card, line, ink, softInk, link, green: green.fill };
+function pickColors({ backdrop, action, onAction, card, line, foreground, muted, link, green }) {
+  return { backdrop, action, onAction, card, line, foreground, muted, link, green: green.fill };
 }
 
 function describeBudget({ quota, share }, formatters) {

@@ -16,7 +16,13 @@ const SHORTCUTS = [
     icon: 'barcode-outline',
     symbol: 'barcode.viewfinder',
   },
-  { label: 'Craving', url: 'dwindle://craving', tone: 'ink', icon: 'leaf-outline', symbol: 'leaf' },
+  {
+    label: 'Craving',
+    url: 'dwindle://craving',
+    tone: 'foreground',
+    icon: 'leaf-outline',
+    symbol: 'leaf',
+  },
 ];
 
 function createMessageContent(headline, detail) {

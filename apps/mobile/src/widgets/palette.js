@@ -9,8 +9,8 @@ function createStatusTone({ text, tint, fill }) {
 function createPalette(colors, savings) {
   return {
     backdrop: colors.backdrop,
-    ink: colors.ink,
-    softInk: colors.softInk,
+    foreground: colors.foreground,
+    muted: colors.muted,
     link: colors.link,
     savings,
     tones: {
@@ -19,8 +19,8 @@ function createPalette(colors, savings) {
         background: colors.action,
         stroke: [colors.action[0], colors.accent],
       },
-      card: { text: colors.ink, background: createSolid(colors.card) },
-      ink: { text: colors.onInk, background: createSolid(colors.ink) },
+      card: { text: colors.foreground, background: createSolid(colors.card) },
+      foreground: { text: colors.onForeground, background: createSolid(colors.foreground) },
       green: createStatusTone(colors.green),
       amber: createStatusTone(colors.amber),
       red: createStatusTone(colors.red),
@@ -38,8 +38,8 @@ export function createWidgetPalettes({ light, dark }) {
       track: '#FFFFFF80',
     }),
     dark: createPalette(dark, {
-      backdrop: dark.deep,
-      text: dark.ink,
+      backdrop: dark.darkGradient,
+      text: dark.foreground,
       bar: dark.action[0],
       track: '#FFFFFF33',
     }),

@@ -18,13 +18,18 @@ function getContrast(colorPair) {
 
 function listTextAndBackgroundPairs(colors) {
   const statuses = [colors.green, colors.amber, colors.red];
-  const textColors = [colors.ink, colors.softInk, colors.link, ...statuses.map(({ text }) => text)];
-  const surfaces = [...colors.backdrop, colors.card, colors.well];
+  const textColors = [
+    colors.foreground,
+    colors.muted,
+    colors.link,
+    ...statuses.map(({ text }) => text),
+  ];
+  const surfaces = [...colors.backdrop, colors.card, colors.inset];
   return [
     ...textColors.flatMap(textColor => surfaces.map(surface => [textColor, surface])),
     ...statuses.map(({ text, tint }) => [text, tint]),
     ...colors.action.map(background => [colors.onAction, background]),
-    [colors.onInk, colors.ink],
+    [colors.onForeground, colors.foreground],
   ];
 }
 

@@ -3,13 +3,13 @@ import { Text } from 'react-native';
 import { createStylesHook } from '../../context/ThemeContext';
 import { getToneColor, typography } from '../../styles';
 
-const TONES = ['ink', 'softInk', 'link', 'onAction', 'onInk', 'green', 'amber', 'red'];
+const TONES = ['foreground', 'muted', 'link', 'onAction', 'onForeground', 'green', 'amber', 'red'];
 
 // Headings are already large, so they scale less than body text.
 const LARGE_VARIANTS = ['display', 'title', 'heading'];
 
 /** `variant` is a key of `typography`; `tone` is one of `TONES`; `align` is 'center' or 'right'. */
-export function AppText({ variant = 'body', tone = 'ink', align, style, ...textProps }) {
+export function AppText({ variant = 'body', tone = 'foreground', align, style, ...textProps }) {
   const styles = useStyles();
   return (
     <Text

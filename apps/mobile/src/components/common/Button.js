@@ -10,8 +10,8 @@ import { Touchable } from './Touchable';
 
 const TONE_BY_VARIANT = {
   primary: 'onAction',
-  secondary: 'ink',
-  inverse: 'onInk',
+  secondary: 'foreground',
+  inverse: 'onForeground',
   danger: 'red',
   plain: 'link',
 };
@@ -55,7 +55,7 @@ const useStyles = createStylesHook(colors => ({
   },
   label: { flexShrink: 1 },
   primary: { overflow: 'hidden' },
-  inverse: { backgroundColor: colors.ink },
+  inverse: { backgroundColor: colors.foreground },
   danger: { backgroundColor: colors.red.tint },
   plain: { minHeight: sizes.touchTarget },
 }));

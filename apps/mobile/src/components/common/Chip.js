@@ -18,7 +18,7 @@ export function Chip({
 }) {
   const styles = useStyles();
   const surfaceStyle = useSurfaceStyle();
-  const tone = isSelected ? 'onInk' : 'ink';
+  const tone = isSelected ? 'onForeground' : 'foreground';
 
   return (
     <Touchable
@@ -49,6 +49,6 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  selected: { backgroundColor: colors.ink },
+  selected: { backgroundColor: colors.foreground },
   label: { flexShrink: 1 },
 }));

@@ -17,7 +17,7 @@ export function EmptyState({ icon, illustration, title, message, children }) {
         <AppText variant="subheading" align="center" role="heading" aria-level={2}>
           {title}
         </AppText>
-        <AppText tone="softInk" align="center">
+        <AppText tone="muted" align="center">
           {message}
         </AppText>
       </Column>

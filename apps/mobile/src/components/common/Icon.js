@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { getToneColor } from '../../styles';
 
 /** A decorative icon, hidden from screen readers. */
-export const Icon = memo(function Icon({ name, size = 20, tone = 'ink', style }) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'foreground', style }) {
   const { colors } = useTheme();
   return (
     <Ionicons

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { useSurfaceStyle } from './Surface';
 
 /** An icon on a disc, tinted when `tone` is 'green', 'amber' or 'red'. */
-export function IconCircle({ icon, tone = 'ink', size = 40 }) {
+export function IconCircle({ icon, tone = 'foreground', size = 40 }) {
   const { colors } = useTheme();
   const surfaceStyle = useSurfaceStyle();
   const { tint } = colors[tone];

@@ -43,13 +43,13 @@ export function ListRow({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="small" tone="softInk">
+            <AppText variant="small" tone="muted">
               {subtitle}
             </AppText>
           ) : null}
         </Column>
         {value ? (
-          <AppText tone="softInk" align="right" style={styles.value}>
+          <AppText tone="muted" align="right" style={styles.value}>
             {value}
           </AppText>
         ) : null}

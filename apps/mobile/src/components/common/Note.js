@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 
 /** Secondary text with a leading icon. */
-export function Note({ icon = 'information-circle-outline', tone = 'softInk', role, children }) {
+export function Note({ icon = 'information-circle-outline', tone = 'muted', role, children }) {
   return (
     <Row align="flex-start">
       <Icon name={icon} tone={tone} size={16} style={styles.icon} />

@@ -17,14 +17,14 @@ export function OptionCard({ title, subtitle, icon, leading, isSelected, onPress
         <Column fill>
           <AppText variant="bodyStrong">{title}</AppText>
           {subtitle ? (
-            <AppText variant="small" tone="softInk">
+            <AppText variant="small" tone="muted">
               {subtitle}
             </AppText>
           ) : null}
         </Column>
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          tone={isSelected ? 'link' : 'softInk'}
+          tone={isSelected ? 'link' : 'muted'}
           size={24}
         />
       </Card>

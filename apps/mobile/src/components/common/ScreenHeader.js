@@ -13,7 +13,7 @@ export function ScreenHeader({ title, overline, onBack, onClose, children }) {
       {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       <Column fill>
         {overline && (
-          <AppText variant="small" tone="softInk" maxFontSizeMultiplier={1.3}>
+          <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
             {overline}
           </AppText>
         )}

@@ -24,7 +24,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             {isSelected && <ActionGradient />}
             <AppText
               variant="bodyStrong"
-              tone={isSelected ? 'onAction' : 'ink'}
+              tone={isSelected ? 'onAction' : 'foreground'}
               align="center"
               maxFontSizeMultiplier={1.3}
             >

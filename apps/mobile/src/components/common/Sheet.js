@@ -60,7 +60,7 @@ export function Sheet({
       {title && (
         <Column gap="xs">
           <AutoFocusHeading>{title}</AutoFocusHeading>
-          {subtitle ? <AppText tone="softInk">{subtitle}</AppText> : null}
+          {subtitle ? <AppText tone="muted">{subtitle}</AppText> : null}
         </Column>
       )}
       {children}

@@ -27,7 +27,7 @@ export function StatTile({ value, label }) {
   return (
     <Card accessible role="group" aria-label={`${value} ${label}`} style={styles.tile}>
       <AppText variant="heading">{value}</AppText>
-      <AppText variant="small" tone="softInk">
+      <AppText variant="small" tone="muted">
         {label}
       </AppText>
     </Card>

@@ -29,7 +29,7 @@ export function Stepper({ value, min, max, step, unit, onChange }) {
       />
       <Column fill align="center" accessible>
         <AppText variant="display">{formatNumber(value)}</AppText>
-        <AppText tone="softInk" align="center">
+        <AppText tone="muted" align="center">
           {unit}
         </AppText>
       </Column>

@@ -13,5 +13,5 @@ export function useSurfaceStyle() {
 
 const useStyles = createStylesHook(colors => ({
   raised: { backgroundColor: colors.card, boxShadow: `0 2px 8px ${colors.shadow}` },
-  inset: { backgroundColor: colors.well },
+  inset: { backgroundColor: colors.inset },
 }));

@@ -42,7 +42,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error || hint || undefined}
-          placeholderTextColor={colors.softInk}
+          placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
@@ -59,7 +59,7 @@ export function TextField({
         </AppText>
       ) : null}
       {hint && !error ? (
-        <AppText variant="small" tone="softInk">
+        <AppText variant="small" tone="muted">
           {hint}
         </AppText>
       ) : null}
@@ -84,7 +84,7 @@ const useStyles = createStylesHook(colors => ({
     paddingVertical: spacing.md,
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
-    color: colors.ink,
+    color: colors.foreground,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

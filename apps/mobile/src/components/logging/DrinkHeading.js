@@ -21,7 +21,7 @@ export function DrinkHeading({ drink, onCorrect, children }) {
       <Column fill>
         <AutoFocusHeading variant={titleVariant}>{title}</AutoFocusHeading>
         <Row wrap style={styles.facts}>
-          <AppText variant="small" tone="softInk">
+          <AppText variant="small" tone="muted">
             {formatDrinkFacts(drink, formatters)}
           </AppText>
           {onCorrect && (

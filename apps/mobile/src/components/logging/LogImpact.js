@@ -9,12 +9,12 @@ import { useLogPreview } from './useLogPreview';
 function Total({ label, value, limit, warning, warningTone }) {
   return (
     <Column fill accessible>
-      <AppText variant="caption" tone="softInk">
+      <AppText variant="caption" tone="muted">
         {label} becomes
       </AppText>
       <AppText variant="subheading">
         {value}{' '}
-        <AppText variant="label" tone="softInk">
+        <AppText variant="label" tone="muted">
           of {limit}
         </AppText>
       </AppText>

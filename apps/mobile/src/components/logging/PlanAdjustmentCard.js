@@ -36,7 +36,7 @@ export function PlanAdjustmentCard({ progress, day }) {
     <Card>
       <AppText variant="bodyStrong">{getHeadline(progress, logWeek, formatNumber)}</AppText>
       {steps.some(step => step.quota > 0) && <StepsChart steps={steps} height={56} />}
-      <AppText variant="small" tone="softInk">
+      <AppText variant="small" tone="muted">
         {progress.badgeDays > 0
           ? `You keep your ${formatCount(progress.badgeDays, 'badge day')}.`
           : 'Nothing goes back to zero.'}

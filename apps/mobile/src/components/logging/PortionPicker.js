@@ -22,7 +22,7 @@ export function PortionPicker({ value, onChange }) {
         >
           <AppText
             variant="subheading"
-            tone={portion === value ? 'onInk' : 'ink'}
+            tone={portion === value ? 'onForeground' : 'foreground'}
             maxFontSizeMultiplier={1.4}
           >
             {formatPortion(portion)}
@@ -41,7 +41,7 @@ const useStyles = createStylesHook(colors => ({
     height: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.well,
+    backgroundColor: colors.inset,
   },
-  selected: { backgroundColor: colors.ink },
+  selected: { backgroundColor: colors.foreground },
 }));

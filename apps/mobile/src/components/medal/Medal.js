@@ -14,11 +14,11 @@ const FACE_POINTS = '0,-24 20.8,-12 20.8,12 0,24 -20.8,12 -20.8,-12';
 
 function getMedalPalette({ themeId, colors }, isLocked) {
   if (isLocked) {
-    const { line, well, softInk } = colors;
-    return { highlight: line, midtone: line, shade: line, face: well, text: softInk };
+    const { line, inset, muted } = colors;
+    return { highlight: line, midtone: line, shade: line, face: inset, text: muted };
   }
   const [highlight, midtone] = colors.action;
-  const face = THEMES[themeId].light.well;
+  const face = THEMES[themeId].light.inset;
   return { highlight, midtone, shade: colors.accent, face, text: colors.onAction };
 }
 

@@ -29,12 +29,12 @@ export function BadgeTile({ days, earnedDay }) {
         {BADGE_NAMES[days]}
       </AppText>
       <Row gap="xs">
-        {isLocked && <Icon name="lock-closed-outline" size={14} tone="softInk" />}
-        <AppText variant="small" tone="softInk" align="center" style={styles.status}>
+        {isLocked && <Icon name="lock-closed-outline" size={14} tone="muted" />}
+        <AppText variant="small" tone="muted" align="center" style={styles.status}>
           {status}
         </AppText>
       </Row>
-      {!isLocked && <Icon name="share-outline" size={18} tone="softInk" style={styles.shareIcon} />}
+      {!isLocked && <Icon name="share-outline" size={18} tone="muted" style={styles.shareIcon} />}
     </Card>
   );
 

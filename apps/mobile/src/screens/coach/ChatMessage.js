@@ -31,7 +31,7 @@ export function ChatMessage({ message }) {
         {message.text}
       </AppText>
       {message.reported && (
-        <ReplyLabel icon="flag" tone="softInk">
+        <ReplyLabel icon="flag" tone="muted">
           Reported
         </ReplyLabel>
       )}

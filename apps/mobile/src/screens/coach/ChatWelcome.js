@@ -19,7 +19,7 @@ export function ChatWelcome({ hasStarters, onSelectStarter }) {
         <AppText variant="heading" align="center" role="heading" aria-level={2}>
           What’s on your mind?
         </AppText>
-        <AppText tone="softInk" align="center">
+        <AppText tone="muted" align="center">
           An AI coach that knows your plan. It can be wrong, and it isn’t medical advice.
         </AppText>
       </Column>

@@ -20,7 +20,7 @@ export function ConnectionNotice({ canRetry = false, onRetry, onEdit }) {
       {canRetry && (
         <Row wrap gap="xxl" style={styles.links}>
           <TextLink label="Try again" onPress={onRetry} />
-          <TextLink label="Edit message" tone="ink" onPress={onEdit} />
+          <TextLink label="Edit message" tone="foreground" onPress={onEdit} />
         </Row>
       )}
     </WarningBanner>

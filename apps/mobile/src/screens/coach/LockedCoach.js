@@ -11,7 +11,7 @@ import { LocalSupport } from './LocalSupport';
 function ExampleExchange() {
   return (
     <Column gap="sm">
-      <AppText variant="captionStrong" tone="softInk" align="center">
+      <AppText variant="captionStrong" tone="muted" align="center">
         For example
       </AppText>
       <UserBubble text="It’s 3 pm and I’m fading." />
@@ -42,7 +42,7 @@ export function LockedCoach() {
           <AppText variant="heading" role="heading" aria-level={2}>
             Talk it through, any hour
           </AppText>
-          <AppText tone="softInk">
+          <AppText tone="muted">
             An AI coach that knows your plan, your week and your triggers.
           </AppText>
         </Column>

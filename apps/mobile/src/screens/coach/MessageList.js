@@ -24,7 +24,7 @@ export const MessageList = memo(function MessageList({ messages, pendingText, ha
     return (
       <Column style={styles.row}>
         {isFirstOfDay && (
-          <AppText variant="captionStrong" tone="softInk" align="center">
+          <AppText variant="captionStrong" tone="muted" align="center">
             {formatRelativeDay(message.day)}
           </AppText>
         )}

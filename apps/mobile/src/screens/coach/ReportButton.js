@@ -34,7 +34,7 @@ export function ReportButton({ message }) {
     <IconButton
       isPlain
       icon="flag-outline"
-      tone="softInk"
+      tone="muted"
       label="Report this reply"
       onPress={reportReply}
     />

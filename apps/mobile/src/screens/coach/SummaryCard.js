@@ -29,7 +29,7 @@ export function SummaryCard({ summary }) {
     <Card gap="xs">
       {listRows(summary, formatters).map(([label, value]) => (
         <Row key={label} accessible align="flex-start">
-          <AppText variant="small" tone="softInk" style={styles.label}>
+          <AppText variant="small" tone="muted" style={styles.label}>
             {label}
           </AppText>
           <AppText variant="label" align="right" style={styles.value}>

@@ -33,5 +33,5 @@ export function TypingIndicator() {
 
 const useStyles = createStylesHook(colors => ({
   dots: { height: typography.body.lineHeight },
-  dot: { ...corners.round, width: 8, height: 8, backgroundColor: colors.softInk },
+  dot: { ...corners.round, width: 8, height: 8, backgroundColor: colors.muted },
 }));

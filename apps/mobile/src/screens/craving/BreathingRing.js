@@ -51,7 +51,7 @@ function ProgressArc({ seconds }) {
 
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={styles.arc} aria-hidden>
-      <Circle {...ARC} stroke={colors.ink} strokeOpacity={0.1} />
+      <Circle {...ARC} stroke={colors.foreground} strokeOpacity={0.1} />
       <AnimatedCircle
         {...ARC}
         stroke={colors.action[1]}
@@ -108,7 +108,7 @@ export function BreathingRing({ elapsedS, title, countdownS }) {
         {title}
       </AppText>
       {countdownS !== undefined && (
-        <AppText tone="softInk" aria-hidden>
+        <AppText tone="muted" aria-hidden>
           {countdownS}
         </AppText>
       )}

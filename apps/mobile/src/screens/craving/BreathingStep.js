@@ -65,7 +65,7 @@ export function BreathingStep({ elapsedS, onClose }) {
         <AppText variant="heading" align="center" role="timer" style={styles.timer}>
           {formatRemainingTime(elapsedS)}
         </AppText>
-        <AppText tone="softInk" align="center">
+        <AppText tone="muted" align="center">
           {CAPTIONS[Math.floor(elapsedS / BREATH_DURATION_S)]}
         </AppText>
       </Column>

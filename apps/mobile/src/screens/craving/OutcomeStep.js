@@ -25,7 +25,7 @@ export function OutcomeStep({ onResisted, onNotResisted, onClose }) {
   return (
     <ResetFrame footer={footer} onClose={onClose}>
       <BreathingRing elapsedS={RESET_DURATION_S} title="Passed?" />
-      <AppText tone="softInk" align="center">
+      <AppText tone="muted" align="center">
         Either answer is fine.
       </AppText>
     </ResetFrame>

@@ -49,7 +49,7 @@ export function ResistedStep({ craving, onClose }) {
         <AppText variant="title" align="center" role="heading">
           You rode it out.
         </AppText>
-        <AppText tone="softInk" align="center">
+        <AppText tone="muted" align="center">
           That is saved. What set it off?
         </AppText>
       </Column>

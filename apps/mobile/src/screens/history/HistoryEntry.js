@@ -15,7 +15,7 @@ function Section({ title, summary, children }) {
         <AppText variant="subheading" role="heading" aria-level={2}>
           {title}
         </AppText>
-        <AppText variant="small" tone="softInk">
+        <AppText variant="small" tone="muted">
           {summary}
         </AppText>
       </Row>

@@ -46,7 +46,7 @@ export function IntakeStep({ step, answers, onChange }) {
       <Card gap="lg">
         <CanRow canCount={answers.cansPerDay} />
         <IntakeField value={answers.cansPerDay} onChange={changeIntake} />
-        <AppText variant="small" tone="softInk" align="center">
+        <AppText variant="small" tone="muted" align="center">
           That is {formatCans(answers.cansPerDay * DAYS_PER_WEEK)} a week.
         </AppText>
       </Card>

@@ -26,7 +26,7 @@ export function PreviewTable({ weeks }) {
             style={styles.row}
           >
             <AppText variant="bodyStrong">Week {index}</AppText>
-            <AppText variant="small" tone="softInk" style={styles.date}>
+            <AppText variant="small" tone="muted" style={styles.date}>
               {dateText}
             </AppText>
             <AppText variant="bodyStrong">{formatCans(quota)}</AppText>

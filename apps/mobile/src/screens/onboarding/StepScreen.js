@@ -60,7 +60,7 @@ export function StepScreen({ step, title, subtitle, buttonProps, children }) {
     <Screen header={header} footer={footer}>
       <Column gap="xs">
         <AutoFocusHeading>{title}</AutoFocusHeading>
-        <AppText tone="softInk">{subtitle}</AppText>
+        <AppText tone="muted">{subtitle}</AppText>
       </Column>
       {children}
     </Screen>

@@ -20,17 +20,17 @@ function PlanColumn({ title, progress, futureWeekCount, maxQuota, isMuted = fals
 
   return (
     <Column fill role="group" aria-label={title}>
-      <AppText variant="label" tone={isMuted ? 'softInk' : 'link'}>
+      <AppText variant="label" tone={isMuted ? 'muted' : 'link'}>
         {title}
       </AppText>
       <Column style={styles.chart}>
         <StepsChart steps={steps} height={CHART_HEIGHT} maxQuota={maxQuota} />
       </Column>
       <AppText variant="bodyStrong">{thisWeek} this week</AppText>
-      <AppText variant="small" tone="softInk">
+      <AppText variant="small" tone="muted">
         {nextWeek} next week
       </AppText>
-      <AppText variant="small" tone="softInk">
+      <AppText variant="small" tone="muted">
         {describeOutcome(progress, formatters)}
       </AppText>
     </Column>

@@ -53,7 +53,7 @@ export function PlanEditor({
       header={<ScreenHeader title="Adjust my plan" onBack={navigation.goBack} />}
       footer={
         <>
-          <AppText variant="label" tone="softInk" align="center" accessibilityLiveRegion="polite">
+          <AppText variant="label" tone="muted" align="center" accessibilityLiveRegion="polite">
             {formatters.formatCans(preview.currentWeek.quota)} this week ·{' '}
             {describeOutcome(preview, formatters)}
           </AppText>

@@ -38,7 +38,7 @@ function MonthSection({ weeks }) {
   const { formatMonth } = useFormat();
   return (
     <Column gap="sm" style={styles.month}>
-      <AppText variant="label" tone="softInk" role="heading" aria-level={3}>
+      <AppText variant="label" tone="muted" role="heading" aria-level={3}>
         {formatMonth(weeks[0].startDate)}
       </AppText>
       <ListCard>{weeks.map(renderWeek)}</ListCard>

@@ -40,7 +40,7 @@ export function PlanSummary({ progress }) {
           <AppText variant="heading" role="heading" aria-level={2}>
             {isAtTarget ? `Your budget is down to ${target}` : `Down to ${target} by ${finishDay}`}
           </AppText>
-          <AppText variant="small" tone="softInk">
+          <AppText variant="small" tone="muted">
             {isAtTarget
               ? `Since ${finishDay}. Your plan stays here.`
               : `${paceTitle} pace. A week over budget repeats its step.`}

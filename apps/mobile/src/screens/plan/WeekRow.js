@@ -57,7 +57,7 @@ export function WeekRow({ week }) {
         <AppText variant="bodyStrong">{usage}</AppText>
       </Row>
       <Row justify="space-between" wrap style={styles.line}>
-        <AppText variant="small" tone="softInk">
+        <AppText variant="small" tone="muted">
           {dates}
         </AppText>
         {status && (

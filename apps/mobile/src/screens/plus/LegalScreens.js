@@ -15,7 +15,7 @@ function DocumentSection({ icon, heading, paragraphs }) {
         </AppText>
       </Row>
       {paragraphs.map(paragraph => (
-        <AppText key={paragraph} tone="softInk" selectable>
+        <AppText key={paragraph} tone="muted" selectable>
           {paragraph}
         </AppText>
       ))}
@@ -27,7 +27,7 @@ function DocumentScreen({ title, summary, sections }) {
   const navigation = useNavigation();
   return (
     <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
-      <AppText tone="softInk">{summary}</AppText>
+      <AppText tone="muted">{summary}</AppText>
       {sections.map(section => (
         <DocumentSection key={section.heading} {...section} />
       ))}

@@ -13,7 +13,7 @@ function PriceLoader() {
   return (
     <Column gap="sm" align="center" style={styles.loader}>
       <ActivityIndicator color={colors.link} aria-hidden />
-      <AppText variant="small" tone="softInk">
+      <AppText variant="small" tone="muted">
         Getting the price…
       </AppText>
     </Column>
@@ -60,7 +60,7 @@ export function OfferPanel({ request }) {
         <AppText variant="heading" align="center">
           {describePrice(offer)}
         </AppText>
-        <AppText variant="small" tone="softInk" align="center">
+        <AppText variant="small" tone="muted" align="center">
           {hasTrial ? `after ${offer.trialDays} days free` : 'starting today, with no free trial'}
         </AppText>
       </Column>
@@ -70,7 +70,7 @@ export function OfferPanel({ request }) {
         disabled={pendingMethod !== null}
         onPress={purchaseOffer}
       />
-      <AppText variant="caption" tone="softInk" align="center">
+      <AppText variant="caption" tone="muted" align="center">
         Renews automatically. Cancel any time in {billing.storeName}, at least a day before the next
         charge.
       </AppText>

@@ -29,7 +29,7 @@ export function PaywallFooter({ isSubscriber, request }) {
             disabled={billing.manageUrl === null}
             onPress={openSubscriptions}
           />
-          <AppText variant="caption" tone="softInk" align="center">
+          <AppText variant="caption" tone="muted" align="center">
             Opens {billing.storeName}. If Plus ends, nothing of yours is deleted.
           </AppText>
         </>

@@ -12,7 +12,7 @@ export function PaywallHero({ headline }) {
 
   return (
     <ThemeProvider appearance="dark">
-      <LinearGradient colors={colors.deep} style={styles.hero}>
+      <LinearGradient colors={colors.darkGradient} style={styles.hero}>
         <AppText variant="heading" style={styles.headline}>
           {headline}
         </AppText>

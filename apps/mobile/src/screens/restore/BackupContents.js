@@ -46,7 +46,7 @@ function CountRow({ label, backupCount, currentCount }) {
     >
       <AppText style={styles.label}>{label}</AppText>
       {hasCurrentCount && (
-        <AppText tone="softInk" style={styles.count}>
+        <AppText tone="muted" style={styles.count}>
           {formatNumber(currentCount)}
         </AppText>
       )}
@@ -66,7 +66,7 @@ export function BackupContents({ records, currentRecords }) {
       {currentRecords && (
         <Row justify="flex-end" aria-hidden>
           {['Now', 'Backup'].map(heading => (
-            <AppText key={heading} variant="captionStrong" tone="softInk" style={styles.count}>
+            <AppText key={heading} variant="captionStrong" tone="muted" style={styles.count}>
               {heading}
             </AppText>
           ))}

@@ -30,7 +30,7 @@ export function AvoidedCansCard() {
       <Row justify="space-between" wrap>
         <AppText variant="bodyStrong">Cans you did not buy</AppText>
         {iconCount > 0 && overflowCount > 0 && (
-          <AppText variant="small" tone="softInk">
+          <AppText variant="small" tone="muted">
             +{formatNumber(overflowCount)} more
           </AppText>
         )}

@@ -26,7 +26,7 @@ function ForecastRow({ label, dayCount, emptyText, icon, tone }) {
       <Row gap="xs" justify="space-between" wrap style={styles.texts}>
         <AppText>{label}</AppText>
         {dayCount === null ? (
-          <AppText variant="small" tone="softInk">
+          <AppText variant="small" tone="muted">
             {emptyText}
           </AppText>
         ) : (

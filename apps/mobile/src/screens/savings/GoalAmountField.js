@@ -25,7 +25,7 @@ export function GoalAmountField({ form, availableAmount }) {
         label="How much is it?"
         rules={amountRules}
         getHint={describeTarget}
-        trailing={<AppText tone="softInk">{plan.currency}</AppText>}
+        trailing={<AppText tone="muted">{plan.currency}</AppText>}
       />
       {targetAmount !== null && targetAmount <= availableAmount && (
         <Note icon="checkmark-circle-outline">

@@ -55,7 +55,7 @@ export function SavingsJar({ fraction, isOnGradient = false }) {
         width={52}
         height={13}
         rx={5}
-        fill={isOnGradient ? colors.onAction : colors.ink}
+        fill={isOnGradient ? colors.onAction : colors.foreground}
       />
     </Svg>
   );

@@ -47,7 +47,7 @@ export function CameraScanner({ scanner, hasPermission, onCameraError }) {
             aria-checked={isTorchOn}
             label="Torch"
             icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-            tone={isTorchOn ? 'onInk' : 'ink'}
+            tone={isTorchOn ? 'onForeground' : 'foreground'}
             onPress={() => setIsTorchOn(!isTorchOn)}
             style={isTorchOn && styles.torchOn}
           />
@@ -70,7 +70,7 @@ const useStyles = createStylesHook(colors => ({
     width: 280,
     height: 172,
     borderWidth: 3,
-    borderColor: colors.ink,
+    borderColor: colors.foreground,
     // The shadow dims the preview around the frame.
     boxShadow: `0 0 0 ${SCRIM_SPREAD}px ${colors.scrim}`,
   },
@@ -84,5 +84,5 @@ const useStyles = createStylesHook(colors => ({
     paddingBottom: spacing.md,
   },
   title: { flex: 1 },
-  torchOn: { backgroundColor: colors.ink },
+  torchOn: { backgroundColor: colors.foreground },
 }));

@@ -74,7 +74,7 @@ export function AboutScreen({ navigation }) {
         <Column gap="xs" align="center">
           <AppLogo size={72} />
           <AppText variant="heading">Dwindle</AppText>
-          <AppText variant="small" tone="softInk" align="center">
+          <AppText variant="small" tone="muted" align="center">
             A little less each week · Version {Constants.expoConfig.version}
           </AppText>
         </Column>

@@ -39,7 +39,7 @@ function ThemeOption({ themeId, isLocked, onPress }) {
       </View>
       <AppText
         variant="label"
-        tone={isSelected ? 'ink' : 'softInk'}
+        tone={isSelected ? 'foreground' : 'muted'}
         align="center"
         maxFontSizeMultiplier={1.2}
       >

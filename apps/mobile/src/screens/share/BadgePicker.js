@@ -45,7 +45,7 @@ export function BadgePicker({ value, onChange }) {
       <Row justify="space-between" wrap style={styles.heading}>
         <AppText variant="bodyStrong">Badge</AppText>
         {nextBadge && (
-          <AppText variant="small" tone="softInk">
+          <AppText variant="small" tone="muted">
             {badges.length === 0 ? 'First' : 'Next'} in {formatCount(nextBadge.daysToGo, 'day')}
           </AppText>
         )}
@@ -75,5 +75,5 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
   },
   locked: { minWidth: 36 },
-  selected: { borderWidth: 2, borderColor: colors.ink },
+  selected: { borderWidth: 2, borderColor: colors.foreground },
 }));

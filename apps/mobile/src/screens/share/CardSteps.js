@@ -13,7 +13,7 @@ const MIN_STEP_HEIGHT = 8;
 export function CardSteps({ steps, width }) {
   const gradientId = useId();
   const { colors, isDark } = useTheme();
-  const futureColor = isDark ? colors.ink : colors.accent;
+  const futureColor = isDark ? colors.foreground : colors.accent;
   const stride = (VIEW_WIDTH + STEP_GAP) / steps.length;
 
   return (

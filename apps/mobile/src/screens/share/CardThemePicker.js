@@ -68,6 +68,6 @@ const useStyles = createStylesHook(colors => ({
     padding: 3,
     backgroundColor: colors.card,
   },
-  selectedRing: { backgroundColor: colors.ink },
+  selectedRing: { backgroundColor: colors.foreground },
   swatch: { ...corners.round, flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -34,13 +34,13 @@ export function StreakCard({ content, badgeDays, width }) {
 
   return (
     <LinearGradient
-      colors={isDark ? colors.deep : [colors.card, colors.well]}
+      colors={isDark ? colors.darkGradient : [colors.card, colors.inset]}
       start={{ x: 0.3, y: 0 }}
       end={{ x: 0.7, y: 1 }}
       style={{ width, height: DESIGN_HEIGHT * scale }}
     >
       <View style={{ position: 'absolute', left, top: 52 * scale }}>
-        <CardText fontFamily={fonts.extraBold} fontSize={19 * scale} color={colors.ink}>
+        <CardText fontFamily={fonts.extraBold} fontSize={19 * scale} color={colors.foreground}>
           Dwindle
         </CardText>
       </View>
@@ -50,15 +50,15 @@ export function StreakCard({ content, badgeDays, width }) {
         </View>
       )}
       <View style={{ position: 'absolute', left, top: 100 * scale }}>
-        <CardText fontFamily={fonts.extraBold} fontSize={108 * scale} color={colors.ink}>
+        <CardText fontFamily={fonts.extraBold} fontSize={108 * scale} color={colors.foreground}>
           {content.count}
         </CardText>
       </View>
       <View style={{ position: 'absolute', left, top: 220 * scale, gap: 8 * scale }}>
-        <CardText fontFamily={fonts.bold} fontSize={23 * scale} color={colors.ink}>
+        <CardText fontFamily={fonts.bold} fontSize={23 * scale} color={colors.foreground}>
           {content.label}
         </CardText>
-        <CardText fontFamily={fonts.regular} fontSize={16 * scale} color={colors.softInk}>
+        <CardText fontFamily={fonts.regular} fontSize={16 * scale} color={colors.muted}>
           {content.caption}
         </CardText>
       </View>

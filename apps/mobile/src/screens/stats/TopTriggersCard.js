@@ -18,7 +18,7 @@ function TriggerBar({ trigger, count, maxCount }) {
 
   return (
     <Row accessible role="img" aria-label={`${label}: ${formatCount(count, 'time')}`}>
-      <AppText variant="small" tone="softInk" style={styles.label}>
+      <AppText variant="small" tone="muted" style={styles.label}>
         {label}
       </AppText>
       <View style={styles.track}>
@@ -53,7 +53,7 @@ export function TopTriggersCard() {
           />
         ))}
         {topTriggers.length === 0 && (
-          <AppText variant="small" tone="softInk">
+          <AppText variant="small" tone="muted">
             None yet. After a craving or a slip, pick what set it off and it shows up here.
           </AppText>
         )}

@@ -33,7 +33,7 @@ export function BudgetCard() {
         <Column fill gap="xs" align="flex-start">
           <StatusPill {...status} />
           <AppText variant="heading">{headline}</AppText>
-          <AppText variant="small" tone="softInk">
+          <AppText variant="small" tone="muted">
             {detail}
           </AppText>
           <Row gap="xs">

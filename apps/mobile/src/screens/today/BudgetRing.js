@@ -49,7 +49,7 @@ export function BudgetRing({ fraction, color, value, caption }) {
       <AppText variant={isValueLarge ? 'display' : 'title'} maxFontSizeMultiplier={1}>
         {value}
       </AppText>
-      <AppText variant={isNarrow ? 'caption' : 'small'} tone="softInk" maxFontSizeMultiplier={1.1}>
+      <AppText variant={isNarrow ? 'caption' : 'small'} tone="muted" maxFontSizeMultiplier={1.1}>
         {caption}
       </AppText>
     </View>

@@ -26,7 +26,7 @@ export function CaffeineCard() {
           <AppText variant="subheading">
             {formatMg(caffeineMg)}
             {isNarrow ? '\n' : ' '}
-            <AppText variant="small" tone="softInk">
+            <AppText variant="small" tone="muted">
               of {formatMg(dailyLimitMg)} today
             </AppText>
           </AppText>

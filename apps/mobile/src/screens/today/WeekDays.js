@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { corners } from '../../styles';
 
 const STATUSES = {
-  future: { label: 'to come', tone: 'softInk' },
+  future: { label: 'to come', tone: 'muted' },
   kept: { label: 'within its share', tone: 'green' },
   overShare: { label: 'above its share', tone: 'amber', icon: 'arrow-up-circle' },
   slip: { label: 'over budget', tone: 'red', icon: 'alert-circle' },
@@ -36,12 +36,12 @@ const DayCircle = memo(function DayCircle({ day, usage, status, isEstimate, isTo
     >
       <AppText
         variant={isToday ? 'captionStrong' : 'caption'}
-        tone={isToday ? 'ink' : 'softInk'}
+        tone={isToday ? 'foreground' : 'muted'}
         maxFontSizeMultiplier={1.3}
       >
         {formatWeekday(day)}
       </AppText>
-      <View style={[styles.circle, { backgroundColor: colors[status.tone].tint ?? colors.well }]}>
+      <View style={[styles.circle, { backgroundColor: colors[status.tone].tint ?? colors.inset }]}>
         {isToday && <ActionGradient />}
         {(status !== STATUSES.future || usage > 0) && (
           <AppText

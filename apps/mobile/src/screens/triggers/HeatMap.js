@@ -23,7 +23,7 @@ function Cell({ intensity }) {
 
 /** The grid has fixed label columns, so its text scales less than body text. */
 function AxisLabel(textProps) {
-  return <AppText variant="caption" tone="softInk" maxFontSizeMultiplier={1.2} {...textProps} />;
+  return <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2} {...textProps} />;
 }
 
 function WeekdayRow({ name, hourCounts, hours, scaleCount }) {
@@ -98,7 +98,7 @@ export function HeatMap({ events }) {
 const useStyles = createStylesHook(colors => ({
   cells: { gap: 2 },
   weekday: { width: 32 },
-  cell: { flex: 1, height: 22, borderRadius: 3, backgroundColor: colors.well },
+  cell: { flex: 1, height: 22, borderRadius: 3, backgroundColor: colors.inset },
   filledCell: { backgroundColor: colors.accent },
   legend: { width: 48 },
 }));

@@ -33,7 +33,7 @@ function ResistRateRow({ trigger, count, resistedCount, resistRate }) {
           <AppText variant="bodyStrong">{percent}</AppText>
         </Row>
         <ProgressBar label={label} fraction={resistRate} color={colors.green.fill} />
-        <AppText variant="small" tone="softInk">
+        <AppText variant="small" tone="muted">
           {detail}
         </AppText>
       </Column>

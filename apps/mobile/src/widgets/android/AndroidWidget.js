@@ -19,8 +19,14 @@ function MessageLayout({ content, palette, width }) {
     <WidgetColumn>
       <FallingSteps colors={palette.tones.action.background} />
       <WidgetSpacer />
-      <WidgetText text={content.headline} size={18} maxWidth={width} color={palette.ink} isHeavy />
-      <WidgetText text={content.detail} size={12} maxWidth={width} color={palette.softInk} />
+      <WidgetText
+        text={content.headline}
+        size={18}
+        maxWidth={width}
+        color={palette.foreground}
+        isHeavy
+      />
+      <WidgetText text={content.detail} size={12} maxWidth={width} color={palette.muted} />
     </WidgetColumn>
   );
 }

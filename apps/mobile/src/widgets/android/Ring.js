@@ -33,14 +33,14 @@ export function Ring({ ring, palette, size }) {
           text={ring.value}
           size={size * 0.25}
           maxWidth={size * 0.7}
-          color={palette.ink}
+          color={palette.foreground}
           isHeavy
         />
         <WidgetText
           text={ring.caption}
           size={size * 0.115}
           maxWidth={size * 0.75}
-          color={palette.softInk}
+          color={palette.muted}
         />
       </WidgetColumn>
     </OverlapWidget>

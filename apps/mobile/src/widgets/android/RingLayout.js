@@ -32,7 +32,7 @@ function StreakPill({ content, palette }) {
       }}
     >
       <WidgetIcon name="flame" size={11} color={palette.link} />
-      <WidgetText text={content.streak} size={11} color={palette.ink} isHeavy />
+      <WidgetText text={content.streak} size={11} color={palette.foreground} isHeavy />
     </WidgetRow>
   );
 }
@@ -41,7 +41,7 @@ function Header({ content, palette, width }) {
   if (width < HEADER_FULL_WIDTH) return <StreakPill content={content} palette={palette} />;
   return (
     <WidgetRow style={{ justifyContent: 'space-between' }}>
-      <WidgetText text={content.title} size={12} color={palette.softInk} />
+      <WidgetText text={content.title} size={12} color={palette.muted} />
       <StreakPill content={content} palette={palette} />
     </WidgetRow>
   );
@@ -58,7 +58,7 @@ function DayMarker({ label, tone }) {
 
 function Detail({ content, palette }) {
   if (!content.dayMarkers) {
-    return <WidgetText text={content.detail} size={13} color={palette.softInk} />;
+    return <WidgetText text={content.detail} size={13} color={palette.muted} />;
   }
   return (
     <WidgetRow style={{ flexGap: 3 }}>
@@ -91,7 +91,13 @@ function SmallRingLayout({ content, palette, width, height }) {
         palette={palette}
         size={Math.min(width, height - SMALL_TEXT_HEIGHT)}
       />
-      <WidgetText text={content.headline} size={13} maxWidth={width} color={palette.ink} isHeavy />
+      <WidgetText
+        text={content.headline}
+        size={13}
+        maxWidth={width}
+        color={palette.foreground}
+        isHeavy
+      />
     </WidgetColumn>
   );
 }
@@ -109,7 +115,7 @@ function MediumRingLayout({ content, palette, width, height }) {
           text={content.headline}
           size={18}
           maxWidth={columnWidth}
-          color={palette.ink}
+          color={palette.foreground}
           isHeavy
         />
         <WidgetSpacer />

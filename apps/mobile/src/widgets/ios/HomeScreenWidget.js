@@ -32,7 +32,7 @@ export function HomeScreenWidget({ content, palettes }, environment) {
     return isFullColor ? createGradient(tone.background) : TRANSLUCENT;
   }
 
-  function getInk(color) {
+  function getTextColor(color) {
     return isFullColor ? color : 'white';
   }
 
@@ -41,7 +41,7 @@ export function HomeScreenWidget({ content, palettes }, environment) {
       <Text
         modifiers={[
           font({ size, weight, design: 'rounded' }),
-          foregroundStyle(getInk(color)),
+          foregroundStyle(getTextColor(color)),
           lineLimit(1),
           minimumScaleFactor(0.5),
         ]}
@@ -56,7 +56,7 @@ export function HomeScreenWidget({ content, palettes }, environment) {
       <Image
         systemName={name}
         size={size}
-        color={getInk(color)}
+        color={getTextColor(color)}
         modifiers={[accessibilityHidden(true)]}
       />
     );
@@ -87,8 +87,8 @@ export function HomeScreenWidget({ content, palettes }, environment) {
         <Circle modifiers={[foregroundStyle(CLEAR), track]} />
         {fraction > 0 && <Circle modifiers={[foregroundStyle(CLEAR), arc, rotationEffect(-90)]} />}
         <VStack spacing={-2} modifiers={[padding({ horizontal: lineWidth + 3 })]}>
-          {renderText(value, isMedium ? 32 : 24, 'heavy', palette.ink)}
-          {renderText(caption, isMedium ? 13 : 11, 'semibold', palette.softInk)}
+          {renderText(value, isMedium ? 32 : 24, 'heavy', palette.foreground)}
+          {renderText(caption, isMedium ? 13 : 11, 'semibold', palette.muted)}
         </VStack>
       </ZStack>
     );
@@ -97,7 +97,7 @@ export function HomeScreenWidget({ content, palettes }, environment) {
   function renderHeader() {
     return (
       <HStack spacing={0}>
-        {renderText(content.title, 12, 'semibold', palette.softInk)}
+        {renderText(content.title, 12, 'semibold', palette.muted)}
         <Spacer minLength={4} />
         <HStack
           spacing={3}
@@ -107,7 +107,7 @@ export function HomeScreenWidget({ content, palettes }, environment) {
           ]}
         >
           {renderSymbol('flame.fill', 11, palette.link)}
-          {renderText(content.streak, 11, 'heavy', palette.ink)}
+          {renderText(content.streak, 11, 'heavy', palette.foreground)}
         </HStack>
       </HStack>
     );
@@ -156,7 +156,7 @@ export function HomeScreenWidget({ content, palettes }, environment) {
         <Spacer minLength={0} />
         {renderRing(88, 8)}
         <Spacer minLength={0} />
-        {renderText(content.headline, 13, 'heavy', palette.ink)}
+        {renderText(content.headline, 13, 'heavy', palette.foreground)}
       </VStack>
     );
   }
@@ -167,12 +167,12 @@ export function HomeScreenWidget({ content, palettes }, environment) {
         {renderRing(118, 11)}
         <VStack alignment="leading" spacing={0}>
           {renderHeader()}
-          {renderText(content.headline, 18, 'heavy', palette.ink)}
+          {renderText(content.headline, 18, 'heavy', palette.foreground)}
           <Spacer minLength={0} />
           {content.dayMarkers && (
             <HStack spacing={3}>{content.dayMarkers.map(renderDayMarker)}</HStack>
           )}
-          {content.detail && renderText(content.detail, 13, 'semibold', palette.softInk)}
+          {content.detail && renderText(content.detail, 13, 'semibold', palette.muted)}
           <Spacer minLength={0} />
           <HStack spacing={6}>{content.shortcuts.map(renderShortcut)}</HStack>
         </VStack>
@@ -212,7 +212,7 @@ export function HomeScreenWidget({ content, palettes }, environment) {
         {progress && (
           <Gauge
             value={progress.fraction}
-            modifiers={[gaugeStyle('linearCapacity'), tint(getInk(bar))]}
+            modifiers={[gaugeStyle('linearCapacity'), tint(getTextColor(bar))]}
           />
         )}
         {progress && (
@@ -235,8 +235,8 @@ export function HomeScreenWidget({ content, palettes }, environment) {
       >
         {renderSteps(createFill(tones.action))}
         <Spacer minLength={0} />
-        {renderText(content.headline, 18, 'heavy', palette.ink)}
-        {renderText(content.detail, 12, 'semibold', palette.softInk)}
+        {renderText(content.headline, 18, 'heavy', palette.foreground)}
+        {renderText(content.detail, 12, 'semibold', palette.muted)}
       </VStack>
     );
   }

@@ -27,7 +27,7 @@ export function CaffeineChart({ bars, limitMg, summary }) {
   const chartTheme = {
     background: colors.card,
     plotBackground: colors.card,
-    mutedText: colors.softInk,
+    mutedText: colors.muted,
     typography: { fontFamily: fonts.regular, axisLabelSize: width < NARROW_CHART_WIDTH ? 11 : 12 },
   };
 

@@ -51,7 +51,7 @@ function PeriodHeading({ period, onSelectDay }) {
           onPress={() => onSelectDay(period.nextDay)}
         />
       </Row>
-      <AppText variant="small" tone="softInk" style={styles.range}>
+      <AppText variant="small" tone="muted" style={styles.range}>
         of {formatters.formatMg(period.limitMg)} · {describeRange(period, formatters)}
       </AppText>
     </Column>
@@ -85,7 +85,7 @@ export function CaffeinePeriodCard({ unit }) {
       <Column gap="sm">
         <Row wrap>
           <Column style={styles.intake}>
-            <AppText variant="small" tone="softInk">
+            <AppText variant="small" tone="muted">
               {describeIntake(period, trendPercent, formatters)}
             </AppText>
           </Column>

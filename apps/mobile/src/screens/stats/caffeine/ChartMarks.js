@@ -46,7 +46,7 @@ export function BarValue({ bar, limitY }) {
       textAnchor="middle"
       fontFamily={fonts.bold}
       fontSize={fontSize}
-      fill={level === null ? colors.softInk : colors.ink}
+      fill={level === null ? colors.muted : colors.foreground}
     >
       {formatNumber(Math.round(caffeineMg))}
     </Text>
@@ -60,7 +60,7 @@ export function ChartLines({ width, baselineY, limitY, limitMg }) {
   const span = { x1: spacing.lg, x2: width - spacing.lg };
   const legendX = span.x2 - LEGEND_LINE_LENGTH;
   const legendY = lineHeight / 2;
-  const limitPaint = { stroke: colors.softInk, strokeWidth: 1.25, strokeDasharray: '4 4' };
+  const limitPaint = { stroke: colors.muted, strokeWidth: 1.25, strokeDasharray: '4 4' };
 
   return (
     <>
@@ -73,7 +73,7 @@ export function ChartLines({ width, baselineY, limitY, limitMg }) {
         textAnchor="end"
         fontFamily={fonts.regular}
         fontSize={fontSize}
-        fill={colors.softInk}
+        fill={colors.muted}
       >
         {`${formatMg(limitMg)} daily limit`}
       </Text>

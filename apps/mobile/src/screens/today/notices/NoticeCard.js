@@ -15,8 +15,8 @@ import { corners, spacing } from '../../../styles';
  * `isHighlighted` draws the card on the action gradient.
  */
 export function NoticeCard({ icon, title, message, isHighlighted = false, onDismiss, children }) {
-  const titleTone = isHighlighted ? 'onAction' : 'ink';
-  const messageTone = isHighlighted ? 'onAction' : 'softInk';
+  const titleTone = isHighlighted ? 'onAction' : 'foreground';
+  const messageTone = isHighlighted ? 'onAction' : 'muted';
 
   return (
     <Card gap="sm" role="region" aria-label={title} style={styles.card}>
