@@ -61,6 +61,15 @@ test('a badge waits for the answer about an absence', async ({ app, page }) => {
   await expect(getCelebration(app)).toBeVisible();
 });
 
+test('Badges explains that an unanswered absence delays new badges', async ({ app }) => {
+  await app.launch({ sample: { dayCount: 3 } });
+  await app.setClock('2027-01-10T12:00:00Z');
+
+  await app.openLink('dwindle://badges');
+
+  await expect(app.getText(/New badges unlock once you answer/)).toBeVisible();
+});
+
 test('a badge that could not be stored is awarded at the next launch', async ({ app }) => {
   await app.launch({ sample: { dayCount: 6 } });
   await app.setDevValue('storageFault', 'writes');

@@ -1,4 +1,4 @@
-import { BADGE_DAYS, getNextBadge } from '@dwindle/taper';
+import { BADGE_DAYS, getNextBadge, hasOpenAbsence } from '@dwindle/taper';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -11,6 +11,7 @@ import {
   ScreenHeader,
 } from '../../components/common';
 import { useRecords } from '../../context/StoreContext';
+import { useToday } from '../../context/TodayContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
 import { corners, spacing } from '../../styles';
@@ -44,10 +45,16 @@ function BadgeDaysCard() {
 
 export function BadgesScreen({ navigation }) {
   const badges = useRecords('badges');
+  const isAbsenceOpen = hasOpenAbsence(useRecords('activity'), useToday());
 
   return (
     <Screen header={<ScreenHeader title="Badges" onBack={navigation.goBack} />}>
       <BadgeDaysCard />
+      {isAbsenceOpen && (
+        <Note icon="sunny-outline">
+          Welcome back. New badges unlock once you answer “About how many a day?” on Today.
+        </Note>
+      )}
       <Note>Each finished day without a slip counts. A slip never takes days or badges away.</Note>
       <Row gap="md" align="stretch" wrap>
         {BADGE_DAYS.map(days => (
