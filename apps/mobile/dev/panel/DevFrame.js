@@ -43,7 +43,6 @@ const styles = StyleSheet.create({
     width: 390,
     height: '100%',
     maxHeight: 844,
-    alignSelf: 'center',
     borderRadius: 24,
     overflow: 'hidden',
   },

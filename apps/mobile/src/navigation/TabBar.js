@@ -29,6 +29,7 @@ export function TabBar({ state, navigation, insets }) {
               <Touchable
                 key={key}
                 role={TAB_ROLE}
+                isRepeatable
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}
                 style={styles.tab}

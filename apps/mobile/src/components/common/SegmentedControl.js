@@ -17,6 +17,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
           <Touchable
             key={option.value}
             role="radio"
+            isRepeatable
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}

@@ -15,6 +15,7 @@ export function PortionPicker({ value, onChange }) {
         <Touchable
           key={portion}
           role="radio"
+          isRepeatable
           aria-checked={portion === value}
           aria-label={formatPortionCans(portion)}
           onPress={() => onChange(portion)}
