@@ -8,7 +8,7 @@ import { durationsMs } from '../styles';
 import { Toast } from './Toast';
 
 function SheetLayer({ sheet, isOnTop }) {
-  const { Component, props, closeSheet, isClosing } = sheet;
+  const { element, isClosing } = sheet;
   const [isOpening, setIsOpening] = useState(true);
 
   useEffect(() => {
@@ -18,9 +18,7 @@ function SheetLayer({ sheet, isOnTop }) {
 
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden={!isOnTop} collapsable={false}>
-      <SheetClosingContext value={isClosing}>
-        <Component {...props} onClose={closeSheet} />
-      </SheetClosingContext>
+      <SheetClosingContext value={isClosing}>{element}</SheetClosingContext>
       {/* Absorbs the second tap of a double tap on the button that opened or closed the sheet. */}
       {(isOpening || isClosing) && <View style={StyleSheet.absoluteFill} collapsable={false} />}
     </View>

@@ -38,7 +38,8 @@ export function SheetProvider({ children }) {
 
         closeCallbacks.current.add(closeSheet);
         Keyboard.dismiss();
-        setSheets(stack => [...stack, { id, Component, props, closeSheet, isClosing: false }]);
+        const element = <Component {...props} onClose={closeSheet} />;
+        setSheets(stack => [...stack, { id, element, isClosing: false }]);
       });
     }
 

@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
 import { createEmptyRecords, createStore } from '../storage';
 import { useServices } from './ServicesContext';
@@ -20,6 +28,30 @@ export function StoreProvider({ children }) {
 
 export function useStore() {
   return useContext(StoreContext);
+}
+
+/** Withholds the store's notifications from `children` while `isPaused`, and notifies on resuming. */
+export function PausableStoreProvider({ isPaused, children }) {
+  const store = useStore();
+  const [listeners] = useState(() => new Set());
+
+  const pausableStore = useMemo(() => {
+    function subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    }
+    return { ...store, subscribe };
+  }, [store, listeners]);
+
+  // A layout effect, so that no frame shows the outdated state.
+  useLayoutEffect(() => {
+    if (isPaused) return undefined;
+    const notifyListeners = () => listeners.forEach(listener => listener());
+    notifyListeners();
+    return store.subscribe(notifyListeners);
+  }, [isPaused, store, listeners]);
+
+  return <StoreContext value={pausableStore}>{children}</StoreContext>;
 }
 
 /** Re-renders when the result of `selector` changes, so it must not create a new object. */

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 
+import { PausableStoreProvider } from '../context/StoreContext';
 import { CoachScreen } from '../screens/coach/CoachScreen';
 import { SavingsScreen } from '../screens/savings/SavingsScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
@@ -8,11 +10,20 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
+/**
+ * Keeps a hidden tab from rendering on each change. `freezeOnBlur` would too, but with
+ * react-native-screens 4.26 it can leave the wrong tab shown after fast switching.
+ */
+function TabLayout({ route, children }) {
+  const isSelected = useNavigationState(state => state.routes[state.index].key === route.key);
+  return <PausableStoreProvider isPaused={!isSelected}>{children}</PausableStoreProvider>;
+}
+
 export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
-      // No freezeOnBlur: with react-native-screens 4.26, fast switching can leave the wrong tab shown.
+      screenLayout={props => <TabLayout {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

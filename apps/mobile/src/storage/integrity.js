@@ -32,7 +32,9 @@ export function assertConsistentRecords(records) {
       throw new StorageError('corrupt', `records/${collection} must have unique ids`);
     }
   }
-  for (const day of new Set(listDays(records))) {
+  // The schema rejects every other impossible date.
+  const leapDays = listDays(records).filter(day => day.endsWith('-02-29'));
+  for (const day of leapDays) {
     if (!isValid(parseISO(day))) throw new StorageError('corrupt', `${day} is not a calendar date`);
   }
 }

@@ -21,14 +21,15 @@ export function PortionSheet({ drink, onSave, onClose }) {
   const getCurrentMoment = useCurrentMoment();
   const { formatMg, formatPortionCans } = useFormat();
   const [id] = useState(createId);
+  const [openingMoment] = useState(getCurrentMoment);
   const { portion, setPortion, chosenMoment, setChosenMoment, isInFuture } = useLogDraft(1);
 
-  function getLogInput() {
-    return { id, drink, portion, moment: chosenMoment ?? getCurrentMoment() };
+  function getLogInput(defaultMoment) {
+    return { id, drink, portion, moment: chosenMoment ?? defaultMoment };
   }
 
   async function saveLog() {
-    if (await onSave(getLogInput())) onClose(true);
+    if (await onSave(getLogInput(getCurrentMoment()))) onClose(true);
   }
 
   function correctDrink() {
@@ -36,7 +37,7 @@ export function PortionSheet({ drink, onSave, onClose }) {
     navigation.navigate('CustomDrink', { drinkToCorrect: drink });
   }
 
-  const log = createDrinkLog(plan, getLogInput());
+  const log = createDrinkLog(plan, getLogInput(openingMoment));
   const saveLabel = `Log ${formatPortionCans(portion)} · ${formatMg(log.caffeineMg)}`;
 
   return (

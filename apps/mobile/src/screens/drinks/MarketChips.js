@@ -1,4 +1,5 @@
 import { getMarketName } from '@dwindle/catalog';
+import { memo } from 'react';
 
 import { Chip, Row } from '../../components/common';
 import { MarketSheet } from '../../components/MarketSheet';
@@ -6,7 +7,7 @@ import { useSheets } from '../../context/SheetContext';
 import { useMarket } from '../../hooks/useMarket';
 
 /** Switches between ranking by the user's market and by none. The selected chip changes market. */
-export function MarketChips({ isAllMarkets, onAllMarketsChange }) {
+export const MarketChips = memo(function MarketChips({ isAllMarkets, onAllMarketsChange }) {
   const market = useMarket();
   const { openSheet } = useSheets();
 
@@ -29,4 +30,4 @@ export function MarketChips({ isAllMarkets, onAllMarketsChange }) {
       />
     </Row>
   );
-}
+});

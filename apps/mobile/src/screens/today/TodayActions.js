@@ -5,9 +5,21 @@ import { Button, Row } from '../../components/common';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { useSkip } from '../../hooks/useSkip';
 
+function SkippedOneButton({ style }) {
+  const recordSkip = useSkip();
+  return (
+    <Button
+      label="Skipped one"
+      icon="hand-left-outline"
+      variant="secondary"
+      onPress={recordSkip}
+      style={style}
+    />
+  );
+}
+
 export function TodayActions() {
   const navigation = useNavigation();
-  const recordSkip = useSkip();
   const { isNarrow } = useSizeClass();
   const pairStyle = isNarrow ? styles.contentWidth : styles.fill;
 
@@ -34,13 +46,7 @@ export function TodayActions() {
           onPress={() => navigation.navigate('CravingReset')}
           style={pairStyle}
         />
-        <Button
-          label="Skipped one"
-          icon="hand-left-outline"
-          variant="secondary"
-          onPress={recordSkip}
-          style={pairStyle}
-        />
+        <SkippedOneButton style={pairStyle} />
       </Row>
     </>
   );
