@@ -6,6 +6,8 @@ import { StorageError } from './errors';
 import { EVENT_COLLECTIONS } from './records';
 
 const IDENTIFIED_COLLECTIONS = ['drinks', 'goals', 'estimates', ...EVENT_COLLECTIONS];
+// Every month has this many days, so only later days can be impossible.
+const MIN_MONTH_LENGTH = 28;
 const PLACEHOLDER_SIZE_ML = 250;
 const PLACEHOLDER_CAFFEINE_MG = 80;
 
@@ -32,9 +34,8 @@ export function assertConsistentRecords(records) {
       throw new StorageError('corrupt', `records/${collection} must have unique ids`);
     }
   }
-  // The schema rejects every other impossible date.
-  const leapDays = listDays(records).filter(day => day.endsWith('-02-29'));
-  for (const day of leapDays) {
+  const monthEndDays = listDays(records).filter(day => Number(day.slice(-2)) > MIN_MONTH_LENGTH);
+  for (const day of new Set(monthEndDays)) {
     if (!isValid(parseISO(day))) throw new StorageError('corrupt', `${day} is not a calendar date`);
   }
 }
