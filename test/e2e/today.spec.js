@@ -122,3 +122,13 @@ test.describe('after a flight from Berlin to New York', () => {
     await page.close();
   });
 });
+
+test('a tab shows a change that was made while it was hidden', async ({ app, page }) => {
+  await app.launch({ sample: {} });
+  await app.openTab('Savings');
+  await app.openTab('Today');
+  await app.tapButton('Skipped one');
+  await app.openTab('Savings');
+
+  await expect(page.getByLabel('1 can avoided')).toBeVisible();
+});

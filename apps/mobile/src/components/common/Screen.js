@@ -27,7 +27,7 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
   const hasFixedFooter = Boolean(footer) && !isFooterInline;
   const bottomInset = isTab ? 0 : insets.bottom;
   const safeArea = {
-    paddingTop: insets.top + spacing.sm,
+    paddingTop: Math.max(insets.top, spacing.sm) + spacing.sm,
     paddingLeft: insets.left,
     paddingRight: insets.right,
     paddingBottom: hasFixedFooter ? bottomInset : 0,
