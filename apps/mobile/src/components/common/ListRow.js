@@ -2,10 +2,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
-import { Column } from './Column';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row } from './Row';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 // Above this font scale the text needs the width of the decorative icon.
@@ -38,16 +38,7 @@ export function ListRow({
     <Row>
       <Container onPress={onPress} style={styles.content} accessible {...accessibilityProps}>
         {icon ? <RowIcon icon={icon} tone={tone} /> : leading}
-        <Column fill>
-          <AppText variant="bodyStrong" tone={tone} numberOfLines={maxTitleLineCount}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="small" tone="muted">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
+        <RowText title={title} subtitle={subtitle} tone={tone} numberOfLines={maxTitleLineCount} />
         {value ? (
           <AppText tone="muted" align="right" style={styles.value}>
             {value}

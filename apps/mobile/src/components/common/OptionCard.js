@@ -1,10 +1,9 @@
 import { createStylesHook } from '../../context/ThemeContext';
 import { corners, spacing } from '../../styles';
-import { AppText } from './AppText';
 import { Card } from './Card';
-import { Column } from './Column';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 /** A card-sized radio button. */
@@ -14,14 +13,7 @@ export function OptionCard({ title, subtitle, icon, leading, isSelected, onPress
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={corners.card}>
       <Card style={[styles.card, isSelected && styles.selected]}>
         {icon ? <IconCircle icon={icon} /> : leading}
-        <Column fill>
-          <AppText variant="bodyStrong">{title}</AppText>
-          {subtitle ? (
-            <AppText variant="small" tone="muted">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
+        <RowText title={title} subtitle={subtitle} />
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
           tone={isSelected ? 'link' : 'muted'}
