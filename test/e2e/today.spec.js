@@ -132,3 +132,15 @@ test('a tab shows a change that was made while it was hidden', async ({ app, pag
 
   await expect(page.getByLabel('1 can avoided')).toBeVisible();
 });
+
+test('a portion picker left open into a new week previews that week', async ({ app }) => {
+  await app.launch({ sample: { dayCount: 6 }, now: '2027-01-06T23:50:00Z' });
+  await app.tapButton('Log drink');
+  await app
+    .getControl(/^Monster Original/)
+    .first()
+    .click();
+  await app.setClock('2027-01-07T00:10:00Z');
+
+  await expect(app.getText('1 of 11 cans')).toBeVisible();
+});

@@ -21,15 +21,14 @@ export function PortionSheet({ drink, onSave, onClose }) {
   const getCurrentMoment = useCurrentMoment();
   const { formatMg, formatPortionCans } = useFormat();
   const [id] = useState(createId);
-  const [openingMoment] = useState(getCurrentMoment);
   const { portion, setPortion, chosenMoment, setChosenMoment, isInFuture } = useLogDraft(1);
 
-  function getLogInput(defaultMoment) {
-    return { id, drink, portion, moment: chosenMoment ?? defaultMoment };
+  function getLogInput() {
+    return { id, drink, portion, moment: chosenMoment ?? getCurrentMoment() };
   }
 
   async function saveLog() {
-    if (await onSave(getLogInput(getCurrentMoment()))) onClose(true);
+    if (await onSave(getLogInput())) onClose(true);
   }
 
   function correctDrink() {
@@ -37,7 +36,7 @@ export function PortionSheet({ drink, onSave, onClose }) {
     navigation.navigate('CustomDrink', { drinkToCorrect: drink });
   }
 
-  const log = createDrinkLog(plan, getLogInput(openingMoment));
+  const log = createDrinkLog(plan, getLogInput());
   const saveLabel = `Log ${formatPortionCans(portion)} · ${formatMg(log.caffeineMg)}`;
 
   return (
