@@ -2,6 +2,7 @@ import { forecastActiveGoal, isGoalCompleted } from '@dwindle/taper';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, EmptyState, IconButton, Screen, ScreenHeader } from '../../components/common';
+import { SkipButton } from '../../components/SkipButton';
 import { useSheets } from '../../context/SheetContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useGoals } from '../../hooks/useGoals';
@@ -14,7 +15,6 @@ import { GoalList } from './GoalList';
 import { GoalHero, SurplusHero } from './SavingsHero';
 import { SavingsNotes } from './SavingsNotes';
 import { SavingsTiles } from './SavingsTiles';
-import { SkipButton } from './SkipButton';
 
 function ActiveGoalSection() {
   const allocation = useGoals();
@@ -82,7 +82,7 @@ export function SavingsScreen() {
       {activeGoal ? <ActiveGoalSection /> : <NoGoalSection onAddGoal={startNewGoal} />}
       <SavingsTiles />
       <AvoidedCansCard />
-      <SkipButton />
+      <SkipButton showsAmount />
       <GoalList title="Up next" goals={pendingGoals} />
       <GoalList title="Reached" goals={completedGoals} />
       <Button

@@ -2,21 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '../../components/common';
+import { SkipButton } from '../../components/SkipButton';
 import { useSizeClass } from '../../hooks/useSizeClass';
-import { useSkip } from '../../hooks/useSkip';
-
-function SkippedOneButton({ style }) {
-  const recordSkip = useSkip();
-  return (
-    <Button
-      label="Skipped one"
-      icon="hand-left-outline"
-      variant="secondary"
-      onPress={recordSkip}
-      style={style}
-    />
-  );
-}
 
 export function TodayActions() {
   const navigation = useNavigation();
@@ -46,7 +33,7 @@ export function TodayActions() {
           onPress={() => navigation.navigate('CravingReset')}
           style={pairStyle}
         />
-        <SkippedOneButton style={pairStyle} />
+        <SkipButton style={pairStyle} />
       </Row>
     </>
   );
