@@ -1,9 +1,11 @@
 import {
   createContext,
+  startTransition,
   useContext,
   useEffect,
   useLayoutEffect,
   useMemo,
+  useReducer,
   useState,
   useSyncExternalStore,
 } from 'react';
@@ -14,6 +16,7 @@ import { useServices } from './ServicesContext';
 const DEFAULT_SETTINGS = createEmptyRecords().settings;
 
 const StoreContext = createContext(null);
+const BackgroundRevisionContext = createContext(0);
 
 export function StoreProvider({ children }) {
   const { storage } = useServices();
@@ -30,12 +33,16 @@ export function useStore() {
   return useContext(StoreContext);
 }
 
-/** Withholds the store's notifications from `children` while `isPaused`, and notifies on resuming. */
-export function PausableStoreProvider({ isPaused, children }) {
+/**
+ * While `isInBackground`, a change of the store renders `children` in a transition, which a tap can
+ * interrupt. A notification from the store would render them synchronously.
+ */
+export function BackgroundStoreProvider({ isInBackground, children }) {
   const store = useStore();
   const [listeners] = useState(() => new Set());
+  const [revision, incrementRevision] = useReducer(count => count + 1, 0);
 
-  const pausableStore = useMemo(() => {
+  const childStore = useMemo(() => {
     function subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -45,18 +52,24 @@ export function PausableStoreProvider({ isPaused, children }) {
 
   // A layout effect, so that no frame shows the outdated state.
   useLayoutEffect(() => {
-    if (isPaused) return undefined;
+    if (isInBackground) return store.subscribe(() => startTransition(incrementRevision));
     const notifyListeners = () => listeners.forEach(listener => listener());
     notifyListeners();
     return store.subscribe(notifyListeners);
-  }, [isPaused, store, listeners]);
+  }, [isInBackground, store, listeners]);
 
-  return <StoreContext value={pausableStore}>{children}</StoreContext>;
+  return (
+    <StoreContext value={childStore}>
+      <BackgroundRevisionContext value={revision}>{children}</BackgroundRevisionContext>
+    </StoreContext>
+  );
 }
 
 /** Re-renders when the result of `selector` changes, so it must not create a new object. */
 export function useStoreState(selector) {
   const store = useStore();
+  // In the background this context triggers the render, in place of the subscription.
+  useContext(BackgroundRevisionContext);
   return useSyncExternalStore(store.subscribe, () => selector(store.getState()));
 }
 

@@ -3,15 +3,25 @@ import { Linking } from 'react-native';
 
 import { Toast } from '../../src/components/Toast';
 import { listHistoryEntries } from '../../src/screens/history/listHistoryEntries';
+import { ProgressTiles } from '../../src/screens/stats/ProgressTiles';
 import { emitNativeEvent, launchApp, pressControl, setLaunchNotification } from './productionApp';
 
 jest.mock('../../src/screens/history/listHistoryEntries');
+jest.mock('../../src/screens/stats/ProgressTiles');
 
 const SAMPLE = { dayCount: 1 };
 
 function queryHeading(name) {
   return screen.queryByRole('heading', { name });
 }
+
+function throwRenderingError() {
+  throw new Error('Simulated rendering error');
+}
+
+afterEach(() => {
+  ProgressTiles.mockReset();
+});
 
 test('the URL that launches the app opens its screen', async () => {
   Linking.getInitialURL.mockResolvedValueOnce('dwindle://log');
@@ -54,9 +64,7 @@ test('a toast moves to the top while the keyboard is visible', async () => {
 });
 
 test('"Try again" after a rendering error returns to Today', async () => {
-  listHistoryEntries.mockImplementation(() => {
-    throw new Error('Simulated rendering error');
-  });
+  listHistoryEntries.mockImplementation(throwRenderingError);
   await launchApp(SAMPLE);
   await pressControl('History');
   // React logs an error that a boundary catches.
@@ -64,5 +72,15 @@ test('"Try again" after a rendering error returns to Today', async () => {
 
   await pressControl('Try again');
 
+  expect(queryHeading('Today')).toBeOnTheScreen();
+});
+
+test('a rendering error in a hidden tab leaves Today on the screen', async () => {
+  ProgressTiles.mockImplementation(throwRenderingError);
+
+  await launchApp(SAMPLE);
+  console.error.mockClear();
+
+  expect(ProgressTiles).toHaveBeenCalled();
   expect(queryHeading('Today')).toBeOnTheScreen();
 });

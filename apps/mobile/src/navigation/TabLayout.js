@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { startTransition, useEffect, useState } from 'react';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { BackgroundStoreProvider } from '../context/StoreContext';
+
+/**
+ * Renders a hidden tab at low priority, so it delays no tap and is ready when it is selected.
+ * `freezeOnBlur` is not used: with react-native-screens 4.26 it can leave the wrong tab shown.
+ */
+export function TabLayout({ children }) {
+  const isFocused = useIsFocused();
+  const [isMounted, setIsMounted] = useState(isFocused);
+
+  useEffect(() => {
+    startTransition(() => setIsMounted(true));
+  }, []);
+
+  return (
+    <BackgroundStoreProvider isInBackground={!isFocused}>
+      {/* An error in a hidden tab must not replace the visible one. */}
+      <ErrorBoundary>{(isMounted || isFocused) && children}</ErrorBoundary>
+    </BackgroundStoreProvider>
+  );
+}
