@@ -1,10 +1,9 @@
-import { ActivityIndicator } from 'react-native';
-
-import { createStylesHook, useTheme } from '../../context/ThemeContext';
-import { corners, getToneColor, sizes, spacing } from '../../styles';
+import { createStylesHook } from '../../context/ThemeContext';
+import { corners, sizes, spacing } from '../../styles';
 import { ActionGradient } from './ActionGradient';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { useSurfaceStyle } from './Surface';
 import { Touchable } from './Touchable';
 
@@ -18,7 +17,6 @@ const TONE_BY_VARIANT = {
 
 /** Without a `label` the button is square, and needs an `aria-label`. */
 export function Button({ label, icon, variant = 'primary', isLoading, style, ...touchableProps }) {
-  const { colors } = useTheme();
   const styles = useStyles();
   const surfaceStyle = useSurfaceStyle();
   const tone = TONE_BY_VARIANT[variant];
@@ -30,7 +28,7 @@ export function Button({ label, icon, variant = 'primary', isLoading, style, ...
       {...touchableProps}
     >
       {variant === 'primary' && <ActionGradient />}
-      {isLoading && <ActivityIndicator color={getToneColor(colors, tone)} aria-hidden />}
+      {isLoading && <Spinner tone={tone} />}
       {icon && !isLoading && <Icon name={icon} tone={tone} size={label ? 20 : 26} />}
       {label && (
         <AppText variant="bodyStrong" tone={tone} align="center" style={styles.label}>

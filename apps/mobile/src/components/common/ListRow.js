@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row } from './Row';
 import { RowText } from './RowText';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 // Above this font scale the text needs the width of the decorative icon.
@@ -17,8 +18,8 @@ function RowIcon({ icon, tone }) {
 }
 
 /**
- * A row of a `ListCard`. With `onPress` it is a button with a chevron. `trailing` replaces the
- * chevron and sits outside the button, so it can be a control of its own.
+ * A row of a `ListCard`. With `onPress` it is a button with a chevron, or a spinner while
+ * `isLoading`. `trailing` replaces the chevron and sits outside the button, so it can be a control.
  */
 export function ListRow({
   title,
@@ -29,23 +30,37 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  isLoading,
   onPress,
   ...accessibilityProps
 }) {
   const Container = onPress ? Touchable : View;
+  const hasChevron = onPress && trailing === undefined && !isLoading;
 
+  const content = (
+    <Container
+      onPress={onPress}
+      style={[styles.content, trailing && styles.fill]}
+      accessible
+      aria-busy={isLoading}
+      {...accessibilityProps}
+    >
+      {icon ? <RowIcon icon={icon} tone={tone} /> : leading}
+      <RowText title={title} subtitle={subtitle} tone={tone} numberOfLines={maxTitleLineCount} />
+      {value ? (
+        <AppText tone="muted" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {isLoading && <Spinner />}
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </Container>
+  );
+
+  if (!trailing) return content;
   return (
     <Row>
-      <Container onPress={onPress} style={styles.content} accessible {...accessibilityProps}>
-        {icon ? <RowIcon icon={icon} tone={tone} /> : leading}
-        <RowText title={title} subtitle={subtitle} tone={tone} numberOfLines={maxTitleLineCount} />
-        {value ? (
-          <AppText tone="muted" align="right" style={styles.value}>
-            {value}
-          </AppText>
-        ) : null}
-        {onPress && trailing === undefined && <Icon name="chevron-forward" size={18} />}
-      </Container>
+      {content}
       {trailing}
     </Row>
   );
@@ -53,12 +68,12 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
     minHeight: sizes.control,
     paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
+  fill: { flex: 1 },
   value: { maxWidth: '45%' },
 });

@@ -24,6 +24,7 @@ export * from './ScreenHeader';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './Spinner';
 export * from './StatTile';
 export * from './StatusPill';
 export * from './Stepper';

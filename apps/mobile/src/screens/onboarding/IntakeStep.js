@@ -29,7 +29,7 @@ function CanRow({ canCount }) {
 }
 
 export function IntakeStep({ step, answers, onChange }) {
-  const restoreBackup = useRestoreBackup();
+  const { startRestore, isReading } = useRestoreBackup();
   const { formatCans } = useFormat();
 
   function changeIntake(cansPerDay) {
@@ -54,7 +54,8 @@ export function IntakeStep({ step, answers, onChange }) {
       <Button
         label="Restore a backup"
         variant="plain"
-        onPress={restoreBackup}
+        isLoading={isReading}
+        onPress={startRestore}
         style={styles.restoreButton}
       />
     </StepScreen>

@@ -1,18 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Column } from '../../components/common';
+import { AppText, Button, Column, Spinner } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
-import { useTheme } from '../../context/ThemeContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { describePrice } from './billingTexts';
 import { OutcomeNotice } from './OutcomeNotice';
 
 function PriceLoader() {
-  const { colors } = useTheme();
   return (
     <Column gap="sm" align="center" style={styles.loader}>
-      <ActivityIndicator color={colors.link} aria-hidden />
+      <Spinner tone="link" />
       <AppText variant="small" tone="muted">
         Getting the price…
       </AppText>

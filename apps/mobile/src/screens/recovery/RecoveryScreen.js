@@ -12,6 +12,7 @@ import { useToast } from '../../context/ToastContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDeleteAll } from '../../hooks/useDeleteAll';
 import { useExport } from '../../hooks/useExport';
+import { useLongTask } from '../../hooks/useLongTask';
 import { useRestoreBackup } from '../restore/useRestoreBackup';
 
 const EXPLANATION_BY_CODE = {
@@ -48,7 +49,8 @@ export function RecoveryScreen() {
   const failureCode = useStoreState(state => state.failure?.code);
   const { showToast } = useToast();
   const { exportSalvagedBackup } = useExport();
-  const startRestore = useRestoreBackup();
+  const [saveBackup, isSaving] = useLongTask(exportSalvagedBackup);
+  const { startRestore, isReading } = useRestoreBackup();
   const requestConfirmation = useConfirm();
   const deleteAll = useDeleteAll();
 
@@ -76,12 +78,14 @@ export function RecoveryScreen() {
           icon="download-outline"
           title="Save what is readable"
           subtitle="As a backup file that you can restore"
-          onPress={exportSalvagedBackup}
+          isLoading={isSaving}
+          onPress={saveBackup}
         />
         <ListRow
           icon="folder-open-outline"
           title="Restore a backup"
           subtitle="You see what is in it first"
+          isLoading={isReading}
           onPress={startRestore}
         />
         <ListRow icon="trash-outline" tone="red" title="Start over" onPress={confirmStartOver} />

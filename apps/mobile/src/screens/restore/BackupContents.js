@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Divider, ListRow, Row } from '../../components/common';
@@ -58,7 +59,7 @@ function CountRow({ label, backupCount, currentCount }) {
 }
 
 /** Summarizes the `records` of a backup, beside `currentRecords` unless those are null. */
-export function BackupContents({ records, currentRecords }) {
+export const BackupContents = memo(function BackupContents({ records, currentRecords }) {
   return (
     <Card gap="sm" style={styles.card}>
       <PlanRow plan={records.plan} />
@@ -82,7 +83,7 @@ export function BackupContents({ records, currentRecords }) {
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },

@@ -5,6 +5,7 @@ import { Button, ErrorNote, Note, Sheet } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../context/StoreContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useLongTask } from '../../hooks/useLongTask';
 import { restoreBackup } from '../../storage';
 import { BackupContents } from './BackupContents';
 
@@ -27,19 +28,18 @@ export function RestoreSheet({ backup, onClose }) {
   const formatters = useFormat();
   // A snapshot, so that the comparison does not change while the sheet slides away.
   const [storeState] = useState(store.getState);
-  const [status, setStatus] = useState('idle');
-
-  const isRestoring = status === 'restoring';
+  const [lossWarning] = useState(() => describeLoss(storeState, backup, formatters));
+  const [storeBackup, isRestoring] = useLongTask(() => restoreBackup(backup, store, photos));
+  const [hasFailed, setHasFailed] = useState(false);
   const exported = createMoment(new Date(backup.exportedAt));
-  const lossWarning = describeLoss(storeState, backup, formatters);
 
   async function confirmRestore() {
-    setStatus('restoring');
+    setHasFailed(false);
     try {
-      await restoreBackup(backup, store, photos);
+      await storeBackup();
       onClose(true);
     } catch {
-      setStatus('failed');
+      setHasFailed(true);
     }
   }
 
@@ -49,7 +49,7 @@ export function RestoreSheet({ backup, onClose }) {
 
   const footer = (
     <>
-      {status === 'failed' ? (
+      {hasFailed ? (
         <ErrorNote>
           The backup could not be stored, so nothing has changed. Free up some storage and try
           again.

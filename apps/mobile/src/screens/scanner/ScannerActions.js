@@ -1,21 +1,19 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Card, Row } from '../../components/common';
-import { useTheme } from '../../context/ThemeContext';
+import { AppText, Button, Card, Row, Spinner } from '../../components/common';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const LOOKUP_TEXT = 'Looking it up online…';
 
 /** The alternatives to scanning, or the progress of a server lookup. */
 export function ScannerActions({ scanner }) {
-  const { colors } = useTheme();
   useAnnouncement(scanner.isFetching && LOOKUP_TEXT);
 
   if (scanner.isFetching) {
     return (
       <Card>
         <Row justify="center">
-          <ActivityIndicator color={colors.link} aria-hidden />
+          <Spinner tone="link" />
           <AppText variant="bodyStrong" role="status">
             {LOOKUP_TEXT}
           </AppText>

@@ -4,6 +4,7 @@ import { ListCard, ListRow, Note, SectionHeader } from '../../components/common'
 import { useSheets } from '../../context/SheetContext';
 import { useDeleteAll } from '../../hooks/useDeleteAll';
 import { useExport } from '../../hooks/useExport';
+import { useLongTask } from '../../hooks/useLongTask';
 import { useRestoreBackup } from '../restore/useRestoreBackup';
 import { DeleteAllSheet } from './DeleteAllSheet';
 
@@ -11,7 +12,9 @@ export function DataSettings() {
   const navigation = useNavigation();
   const { openSheet } = useSheets();
   const { exportBackup, exportLogsCsv } = useExport();
-  const startRestore = useRestoreBackup();
+  const [saveBackup, isSavingBackup] = useLongTask(exportBackup);
+  const [saveLogs, isSavingLogs] = useLongTask(exportLogsCsv);
+  const { startRestore, isReading } = useRestoreBackup();
   const deleteAll = useDeleteAll();
 
   async function confirmDeleteAll() {
@@ -35,19 +38,22 @@ export function DataSettings() {
           icon="download-outline"
           title="Save a backup"
           subtitle="Everything, goal photos included"
-          onPress={exportBackup}
+          isLoading={isSavingBackup}
+          onPress={saveBackup}
         />
         <ListRow
           icon="folder-open-outline"
           title="Restore a backup"
           subtitle="You see what is in it first"
+          isLoading={isReading}
           onPress={restoreAndOpenToday}
         />
         <ListRow
           icon="grid-outline"
           title="Export logs"
           subtitle="A CSV file for spreadsheets"
-          onPress={exportLogsCsv}
+          isLoading={isSavingLogs}
+          onPress={saveLogs}
         />
         <ListRow
           icon="trash-outline"

@@ -1,11 +1,13 @@
 import { Button, Note, Sheet } from '../../components/common';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useExport } from '../../hooks/useExport';
+import { useLongTask } from '../../hooks/useLongTask';
 
 /** Closes with true if the user confirms. */
 export function DeleteAllSheet({ onClose }) {
   const { isPlus } = useEntitlements();
   const { exportBackup } = useExport();
+  const [saveBackup, isSaving] = useLongTask(exportBackup);
 
   const footer = (
     <>
@@ -13,7 +15,8 @@ export function DeleteAllSheet({ onClose }) {
         label="Save a backup first"
         icon="download-outline"
         variant="secondary"
-        onPress={exportBackup}
+        isLoading={isSaving}
+        onPress={saveBackup}
       />
       <Button
         label="Delete everything"
