@@ -8,16 +8,16 @@ import { DrinkRow } from './DrinkRow';
 const URGENT_ROW_COUNT = 4;
 const NO_DRINKS = [];
 
-/** A titled card of drinks, or nothing when `drinks` is empty. */
-export function DrinkSection({ title, drinks, onSelect, onEdit }) {
+/** A titled card of drinks, or nothing without any. `rowOffset` counts the rows above it. */
+export function DrinkSection({ title, drinks, rowOffset = 0, onSelect, onEdit }) {
   // A stable callback lets the rows that a keystroke keeps skip rendering.
   const handleSelect = useLatestCallback(onSelect);
   const mountedIds = new Set(useDeferredValue(drinks, NO_DRINKS).map(drink => drink.id));
   const visibleDrinks = drinks.filter(
-    (drink, index) => index < URGENT_ROW_COUNT || mountedIds.has(drink.id)
+    (drink, index) => rowOffset + index < URGENT_ROW_COUNT || mountedIds.has(drink.id)
   );
 
-  if (drinks.length === 0) return null;
+  if (visibleDrinks.length === 0) return null;
   return (
     <Column gap="md" role="group" aria-label={title}>
       <SectionHeader title={title} linkLabel={onEdit && 'Edit drinks'} onLinkPress={onEdit} />

@@ -16,7 +16,8 @@ const NOTICE_BY_SERVER_STATUS = {
 /** Server results and notices come last, so their arrival moves no row. */
 export function SearchResults({ query, results, onSelect, onAddDrink }) {
   const { ownDrinks, catalogDrinks, serverDrinks, isApproximate, serverStatus } = results;
-  const isEmpty = ownDrinks.length + catalogDrinks.length + serverDrinks.length === 0;
+  const localCount = ownDrinks.length + catalogDrinks.length;
+  const isEmpty = localCount + serverDrinks.length === 0;
   const notice = NOTICE_BY_SERVER_STATUS[serverStatus];
 
   return (
@@ -25,9 +26,15 @@ export function SearchResults({ query, results, onSelect, onAddDrink }) {
       <DrinkSection
         title={isApproximate ? 'Closest matches' : 'Catalog'}
         drinks={catalogDrinks}
+        rowOffset={ownDrinks.length}
         onSelect={onSelect}
       />
-      <DrinkSection title="Found online" drinks={serverDrinks} onSelect={onSelect} />
+      <DrinkSection
+        title="Found online"
+        drinks={serverDrinks}
+        rowOffset={localCount}
+        onSelect={onSelect}
+      />
       {isEmpty && serverStatus !== 'pending' && (
         <EmptyState
           icon="search"

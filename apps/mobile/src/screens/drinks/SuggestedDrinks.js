@@ -35,6 +35,7 @@ export function SuggestedDrinks({ market, onSelect }) {
       <DrinkSection
         title="Recent"
         drinks={recentDrinks}
+        rowOffset={favorites.length}
         onSelect={onSelect}
         onEdit={favorites.length === 0 ? openOwnDrinks : undefined}
       />
@@ -42,6 +43,7 @@ export function SuggestedDrinks({ market, onSelect }) {
         <DrinkSection
           title="Common cans"
           drinks={listNewCans(popularDrinks, ownDrinks)}
+          rowOffset={favorites.length + recentDrinks.length}
           onSelect={onSelect}
         />
       )}
