@@ -106,3 +106,14 @@ test('deleting all data empties the watch and the widgets', async () => {
     createExampleTimelines({ records: createEmptyRecords() })
   );
 });
+
+test('restoring an older backup replaces the figures on the watch', async () => {
+  const { store, sendFromWatch, getWatchState } = await launchEffects();
+  await sendFromWatch(ONE_CAN_JSON);
+  await waitForPublication();
+
+  await act(() => store.replaceRecords(createExampleRecords()));
+  await waitForPublication();
+
+  expect(summarizeState(getWatchState())).toEqual({ confirmedIds: [], used: 9 });
+});
