@@ -18,6 +18,12 @@ export function useProgress() {
   return useStoreState(state => selectProgress(state.records, today));
 }
 
+/** Returns `selector(progress)`, and re-renders only when that changes. There must be a plan. */
+export function useProgressValue(selector) {
+  const today = useToday();
+  return useStoreState(state => selector(selectProgress(state.records, today)));
+}
+
 /** Returns a getter for event handlers that need the progress right after a commit. */
 export function useProgressGetter() {
   const store = useStore();

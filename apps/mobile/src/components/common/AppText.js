@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { createStylesHook } from '../../context/ThemeContext';
@@ -9,7 +10,13 @@ const TONES = ['foreground', 'muted', 'link', 'onAction', 'onForeground', 'green
 const LARGE_VARIANTS = ['display', 'title', 'heading'];
 
 /** `variant` is a key of `typography`; `tone` is one of `TONES`; `align` is 'center' or 'right'. */
-export function AppText({ variant = 'body', tone = 'foreground', align, style, ...textProps }) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'foreground',
+  align,
+  style,
+  ...textProps
+}) {
   const styles = useStyles();
   return (
     <Text
@@ -18,7 +25,7 @@ export function AppText({ variant = 'body', tone = 'foreground', align, style, .
       {...textProps}
     />
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   ...typography,

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles';
+import { alignStyles, gapStyles } from './layoutStyles';
 
 /** A vertical group. `gap` is a key of `spacing`; `fill` takes the parent's remaining space. */
 export function Column({ gap, align, fill = false, style, ...viewProps }) {
-  const layout = { gap: spacing[gap], alignItems: align };
+  const layout = [gapStyles[gap], alignStyles[align]];
   return <View style={[fill && styles.fill, layout, style]} {...viewProps} />;
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -6,7 +7,7 @@ import { Icon } from './Icon';
 import { useSurfaceStyle } from './Surface';
 
 /** An icon on a disc, tinted when `tone` is 'green', 'amber' or 'red'. */
-export function IconCircle({ icon, tone = 'foreground', size = 40 }) {
+export const IconCircle = memo(function IconCircle({ icon, tone = 'foreground', size = 40 }) {
   const { colors } = useTheme();
   const surfaceStyle = useSurfaceStyle();
   const { tint } = colors[tone];
@@ -17,7 +18,7 @@ export function IconCircle({ icon, tone = 'foreground', size = 40 }) {
       <Icon name={icon} tone={tone} size={size / 2} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { ...corners.round, alignItems: 'center', justifyContent: 'center' },

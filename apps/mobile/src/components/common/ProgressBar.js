@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -11,7 +12,12 @@ const GRADIENT_TRACK_COLOR = 'rgba(255, 255, 255, 0.5)';
  * `fraction` is clamped to the range 0 to 1. `label` is for screen readers. `isOnGradient` selects
  * colours for the action gradient.
  */
-export function ProgressBar({ fraction, label, color, isOnGradient = false }) {
+export const ProgressBar = memo(function ProgressBar({
+  fraction,
+  label,
+  color,
+  isOnGradient = false,
+}) {
   const { colors } = useTheme();
   const trackColor = isOnGradient ? GRADIENT_TRACK_COLOR : colors.line;
   const fillColor = isOnGradient ? colors.onAction : (color ?? colors.accent);
@@ -32,7 +38,7 @@ export function ProgressBar({ fraction, label, color, isOnGradient = false }) {
       <Animated.View style={[styles.bar, { backgroundColor: fillColor }, widthStyle]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { ...corners.round, height: 10, overflow: 'hidden' },

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles';
+import { alignStyles, gapStyles } from './layoutStyles';
 
 /** A horizontal group. `gap` is a key of `spacing`; `align` and `justify` are flexbox values. */
 export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style, ...viewProps }) {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = [gapStyles[gap], alignStyles[align], justify && { justifyContent: justify }];
   return <View style={[styles.row, wrap && styles.wrap, layout, style]} {...viewProps} />;
 }
 

@@ -1,8 +1,10 @@
+import { memo } from 'react';
+
 import { AppText } from './AppText';
 import { Column } from './Column';
 
 /** The title and optional subtitle of a row. Other props go to the title. */
-export function RowText({ title, subtitle, ...titleProps }) {
+export const RowText = memo(function RowText({ title, subtitle, ...titleProps }) {
   return (
     <Column fill>
       <AppText variant="bodyStrong" {...titleProps}>
@@ -15,4 +17,4 @@ export function RowText({ title, subtitle, ...titleProps }) {
       ) : null}
     </Column>
   );
-}
+});

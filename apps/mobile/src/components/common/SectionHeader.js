@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles';
@@ -5,7 +6,7 @@ import { AppText } from './AppText';
 import { Row } from './Row';
 import { TextLink } from './TextLink';
 
-export function SectionHeader({ title, linkLabel, onLinkPress }) {
+export const SectionHeader = memo(function SectionHeader({ title, linkLabel, onLinkPress }) {
   return (
     <Row justify="space-between" style={linkLabel ? styles.withLink : styles.withoutLink}>
       <AppText variant="subheading" role="heading" aria-level={2} style={styles.title}>
@@ -14,7 +15,7 @@ export function SectionHeader({ title, linkLabel, onLinkPress }) {
       {linkLabel && <TextLink label={linkLabel} onPress={onLinkPress} />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The link's touch target is taller than the title, and overlaps the gaps around the row.

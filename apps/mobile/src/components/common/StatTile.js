@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
@@ -23,7 +23,7 @@ export function StatTileRow({ children }) {
   );
 }
 
-export function StatTile({ value, label }) {
+export const StatTile = memo(function StatTile({ value, label }) {
   return (
     <Card accessible role="group" aria-label={`${value} ${label}`} style={styles.tile}>
       <AppText variant="heading">{value}</AppText>
@@ -32,7 +32,7 @@ export function StatTile({ value, label }) {
       </AppText>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { margin: -spacing.md / 2 },

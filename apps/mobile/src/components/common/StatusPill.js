@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -7,7 +8,7 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 
 /** `tone` is 'green', 'amber' or 'red'. */
-export function StatusPill({ label, tone, icon }) {
+export const StatusPill = memo(function StatusPill({ label, tone, icon }) {
   const { colors } = useTheme();
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: colors[tone].tint }]}>
@@ -17,7 +18,7 @@ export function StatusPill({ label, tone, icon }) {
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: { ...corners.round, maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs },

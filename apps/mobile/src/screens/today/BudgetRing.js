@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
@@ -18,7 +19,7 @@ const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDT
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** A ring filled to `fraction`, around two lines of text. `color` replaces the action gradient. */
-export function BudgetRing({ fraction, color, value, caption }) {
+export const BudgetRing = memo(function BudgetRing({ fraction, color, value, caption }) {
   const { colors } = useTheme();
   const { isNarrow } = useSizeClass();
   const size = isNarrow ? NARROW_SIZE : SIZE;
@@ -54,7 +55,7 @@ export function BudgetRing({ fraction, color, value, caption }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Note } from '../../components/common';
@@ -7,9 +8,20 @@ import { useFavoriteDrinks } from '../../hooks/useDrinks';
 import { spacing } from '../../styles';
 import { getChipLabel } from '../../utils/drinkLabel';
 
+const FavoriteChip = memo(function FavoriteChip({ drink, label }) {
+  const { logOneCan } = useDrinkLogging();
+  return (
+    <DrinkChip
+      label={label}
+      aria-label={`Log one ${label}`}
+      drink={drink}
+      onPress={() => logOneCan(drink)}
+    />
+  );
+});
+
 export function FavoriteChips() {
   const favorites = useFavoriteDrinks();
-  const { logOneCan } = useDrinkLogging();
 
   if (favorites.length === 0) {
     return <Note icon="star-outline">Star a drink to log it from here in one tap.</Note>;
@@ -22,18 +34,9 @@ export function FavoriteChips() {
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
-      {favorites.map(drink => {
-        const label = getChipLabel(drink, favorites);
-        return (
-          <DrinkChip
-            key={drink.id}
-            label={label}
-            aria-label={`Log one ${label}`}
-            drink={drink}
-            onPress={() => logOneCan(drink)}
-          />
-        );
-      })}
+      {favorites.map(drink => (
+        <FavoriteChip key={drink.id} drink={drink} label={getChipLabel(drink, favorites)} />
+      ))}
     </ScrollView>
   );
 }

@@ -2,18 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Chip, IconButton, ScreenHeader } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgressValue } from '../../hooks/useProgress';
 import { useSizeClass } from '../../hooks/useSizeClass';
 
 export function TodayHeader() {
   const navigation = useNavigation();
-  const { currentWeek, currentStreak, dayOfWeek } = useProgress();
+  const weekIndex = useProgressValue(progress => progress.currentWeek.index);
+  const dayOfWeek = useProgressValue(progress => progress.dayOfWeek);
+  const currentStreak = useProgressValue(progress => progress.currentStreak);
   const { formatCount, formatNumber } = useFormat();
   const { isNarrow } = useSizeClass();
   const streak = formatCount(currentStreak, 'day');
 
   return (
-    <ScreenHeader title="Today" overline={`Week ${currentWeek.index} · day ${dayOfWeek} of 7`}>
+    <ScreenHeader title="Today" overline={`Week ${weekIndex} · day ${dayOfWeek} of 7`}>
       <Chip
         icon="flame"
         iconTone="link"

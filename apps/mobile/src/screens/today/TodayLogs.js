@@ -6,8 +6,7 @@ import { LogRow } from '../../components/logging/LogRow';
 import { useRecords } from '../../context/StoreContext';
 import { useProgress } from '../../hooks/useProgress';
 
-export function TodayLogs() {
-  const navigation = useNavigation();
+function LogList() {
   const { today, dayIndex, slipLogIds } = useProgress();
   // After a flight west, a log can be dated after today.
   const logs = useRecords('drinkLogs')
@@ -16,28 +15,35 @@ export function TodayLogs() {
     .reverse();
 
   return (
+    <ListCard>
+      {logs.map(log => (
+        <LogRow key={log.id} log={log} isSlip={slipLogIds.has(log.id)} />
+      ))}
+      {logs.length === 0 && (
+        <ListRow
+          icon="sunny-outline"
+          title="Nothing so far"
+          subtitle={
+            dayIndex === 0
+              ? 'Had any earlier today? Log those too.'
+              : 'If you have one, it shows up here.'
+          }
+        />
+      )}
+    </ListCard>
+  );
+}
+
+export function TodayLogs() {
+  const navigation = useNavigation();
+  return (
     <>
       <SectionHeader
         title="Logged today"
         linkLabel="History"
         onLinkPress={() => navigation.navigate('History')}
       />
-      <ListCard>
-        {logs.map(log => (
-          <LogRow key={log.id} log={log} isSlip={slipLogIds.has(log.id)} />
-        ))}
-        {logs.length === 0 && (
-          <ListRow
-            icon="sunny-outline"
-            title="Nothing so far"
-            subtitle={
-              dayIndex === 0
-                ? 'Had any earlier today? Log those too.'
-                : 'If you have one, it shows up here.'
-            }
-          />
-        )}
-      </ListCard>
+      <LogList />
     </>
   );
 }
