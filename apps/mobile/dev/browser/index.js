@@ -13,17 +13,14 @@ import { prepareBarcodeDecoder } from './barcodeDecoder';
 import { BrowserTimeInput } from './BrowserTimeInput';
 import { createBrowserFiles } from './files';
 import { readBrowserLocale } from './locale';
+import { addPhoneStyles } from './phoneStyles';
 import { createBrowserPhotoPicker } from './photoPicker';
 import { createBrowserPhotos } from './photos';
 import { createBrowserSharing } from './sharing';
 
 export function createBrowserServices(devState) {
   prepareBarcodeDecoder();
-  // On a phone, a multiline input grows with its text.
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    '<style>textarea { field-sizing: content }</style>'
-  );
+  addPhoneStyles();
 
   return {
     billing: createBillingStandIn(devState),
