@@ -38,13 +38,23 @@ function StatsHeader() {
 
 export function StatsScreen() {
   const hasTrends = hasTrendData(useProgress());
-  const [unit, setUnit] = useState(hasTrends ? 'week' : 'day');
+  const [selection, setSelection] = useState({ unit: hasTrends ? 'week' : 'day', day: null });
+  const { unit } = selection;
   const hasChart = hasTrends || unit === 'day';
 
   return (
     <Screen isTab header={<StatsHeader />}>
-      <SegmentedControl label="Period" options={UNIT_OPTIONS} value={unit} onChange={setUnit} />
-      {hasChart ? <CaffeinePeriodCard key={unit} unit={unit} /> : <NotEnoughData />}
+      <SegmentedControl
+        label="Period"
+        options={UNIT_OPTIONS}
+        value={unit}
+        onChange={nextUnit => setSelection({ unit: nextUnit, day: null })}
+      />
+      {hasChart ? (
+        <CaffeinePeriodCard {...selection} onSelectDay={day => setSelection({ unit, day })} />
+      ) : (
+        <NotEnoughData />
+      )}
       <ProgressTiles />
       {hasChart && !hasTrends && <NotEnoughData />}
       <DeferredContent>

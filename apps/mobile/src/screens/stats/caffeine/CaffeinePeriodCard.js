@@ -1,5 +1,4 @@
 import { getCaffeinePeriod, getCaffeineTrend } from '@dwindle/taper';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -58,20 +57,21 @@ function PeriodHeading({ period, onSelectDay }) {
   );
 }
 
-/** The caffeine of one 'day', 'week' or 'month' (`unit`), with buttons for the earlier ones. */
-export function CaffeinePeriodCard({ unit }) {
+/**
+ * The caffeine of the 'day', 'week' or 'month' (`unit`) that contains `day`. A null `day` selects
+ * the current period, so the card follows a change of day.
+ */
+export function CaffeinePeriodCard({ unit, day, onSelectDay }) {
   const formatters = useFormat();
   const progress = useProgress();
   const drinkLogs = useRecords('drinkLogs');
-  // Null selects the current period, so the card follows a change of day.
-  const [selectedDay, setSelectedDay] = useState(null);
 
-  const period = getCaffeinePeriod(progress, unit, selectedDay ?? progress.today);
+  const period = getCaffeinePeriod(progress, unit, day ?? progress.today);
   const trendPercent = getCaffeineTrend(progress, period);
 
-  function selectDay(day) {
-    const isCurrentPeriod = getCaffeinePeriod(progress, unit, day).nextDay === null;
-    setSelectedDay(isCurrentPeriod ? null : day);
+  function selectDay(selectedDay) {
+    const isCurrentPeriod = getCaffeinePeriod(progress, unit, selectedDay).nextDay === null;
+    onSelectDay(isCurrentPeriod ? null : selectedDay);
   }
 
   return (
