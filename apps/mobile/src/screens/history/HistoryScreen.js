@@ -7,6 +7,19 @@ import { useRecords } from '../../context/StoreContext';
 import { HistoryEntry } from './HistoryEntry';
 import { listHistoryEntries } from './listHistoryEntries';
 
+// The rows and day headings that about fill a phone's screen.
+const INITIAL_ROW_COUNT = 9;
+
+function countInitialEntries(entries) {
+  let entryCount = 0;
+  let rowCount = 0;
+  while (rowCount < INITIAL_ROW_COUNT && entryCount < entries.length) {
+    rowCount += 1 + (entries[entryCount].logs?.length ?? 1);
+    entryCount++;
+  }
+  return entryCount;
+}
+
 function renderEntry({ item }) {
   return <HistoryEntry entry={item} />;
 }
@@ -25,8 +38,8 @@ export function HistoryScreen({ navigation }) {
       <FlatList
         data={entries}
         renderItem={renderEntry}
-        initialNumToRender={3}
-        maxToRenderPerBatch={4}
+        initialNumToRender={countInitialEntries(entries)}
+        maxToRenderPerBatch={2}
         windowSize={7}
         contentContainerStyle={[screenContentStyle, { paddingBottom: insets.bottom }]}
         ListEmptyComponent={
