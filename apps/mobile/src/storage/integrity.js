@@ -11,19 +11,21 @@ const MIN_MONTH_LENGTH = 28;
 const PLACEHOLDER_SIZE_ML = 250;
 const PLACEHOLDER_CAFFEINE_MG = 80;
 
-function listDays(records) {
+function listDistinctDays(records) {
   const { plan, activity, badges, estimates } = records;
   const ranges = [...estimates, ...activity.absences];
   const planChanges = plan ? [...plan.prices, ...plan.schedules] : [];
-  const events = EVENT_COLLECTIONS.flatMap(collection => records[collection]);
-  return [
+  const days = new Set([
     plan?.startDate,
     activity.lastOpenedDay,
     ...planChanges.map(change => change.from),
     ...ranges.flatMap(range => [range.from, range.to]),
     ...badges.map(badge => badge.earnedDay),
-    ...events.map(event => event.day),
-  ].filter(Boolean);
+  ]);
+  for (const collection of EVENT_COLLECTIONS) {
+    records[collection].forEach(event => days.add(event.day));
+  }
+  return [...days].filter(Boolean);
 }
 
 /** Throws if schema-valid `records` repeat an id or contain a day that is not in the calendar. */
@@ -34,8 +36,10 @@ export function assertConsistentRecords(records) {
       throw new StorageError('corrupt', `records/${collection} must have unique ids`);
     }
   }
-  const monthEndDays = listDays(records).filter(day => Number(day.slice(-2)) > MIN_MONTH_LENGTH);
-  for (const day of new Set(monthEndDays)) {
+  const monthEndDays = listDistinctDays(records).filter(
+    day => Number(day.slice(-2)) > MIN_MONTH_LENGTH
+  );
+  for (const day of monthEndDays) {
     if (!isValid(parseISO(day))) throw new StorageError('corrupt', `${day} is not a calendar date`);
   }
 }

@@ -1,12 +1,13 @@
 import { deriveProgress } from '@dwindle/taper';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useStoreState } from '../../context/StoreContext';
 import { useToday } from '../../context/TodayContext';
 
 /** Returns `{ drinkLogs, progress }` as they would be with `log` added or replaced. */
 export function useLogPreview({ id, day, at, portion, caffeineMg }) {
-  const records = useStoreState(state => state.records);
+  // Deferred, so that saving the log does not wait for its preview to be derived again.
+  const records = useDeferredValue(useStoreState(state => state.records));
   const today = useToday();
 
   return useMemo(() => {

@@ -5,7 +5,7 @@ import { AppText, Card, Column, ProgressBar, Row, StatusPill } from '../../compo
 import { useRecords } from '../../context/StoreContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgressValue } from '../../hooks/useProgress';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { LIMIT_LEVEL_LABELS } from '../../utils/limitLevels';
 
@@ -14,9 +14,10 @@ export function CaffeineCard() {
   const { formatMg } = useFormat();
   const { isNarrow } = useSizeClass();
   const drinkLogs = useRecords('drinkLogs');
-  const progress = useProgress();
-  const { dailyLimitMg } = progress.plan;
-  const { caffeineMg } = getDaySummary(progress, progress.today);
+  const { dailyLimitMg } = useRecords('plan');
+  const caffeineMg = useProgressValue(
+    progress => getDaySummary(progress, progress.today).caffeineMg
+  );
   const level = getLimitLevel(caffeineMg, dailyLimitMg);
 
   return (

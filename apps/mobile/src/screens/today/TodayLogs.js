@@ -1,18 +1,22 @@
 import { compareByTime } from '@dwindle/taper';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 import { ListCard, ListRow, SectionHeader } from '../../components/common';
 import { LogRow } from '../../components/logging/LogRow';
 import { useRecords } from '../../context/StoreContext';
 import { useProgress } from '../../hooks/useProgress';
 
+function listTodayLogs(drinkLogs, today) {
+  // After a flight west, a log can be dated after today.
+  const logs = drinkLogs.filter(log => log.day >= today);
+  return logs.sort(compareByTime).reverse();
+}
+
 function LogList() {
   const { today, dayIndex, slipLogIds } = useProgress();
-  // After a flight west, a log can be dated after today.
-  const logs = useRecords('drinkLogs')
-    .filter(log => log.day >= today)
-    .sort(compareByTime)
-    .reverse();
+  const drinkLogs = useRecords('drinkLogs');
+  const logs = useMemo(() => listTodayLogs(drinkLogs, today), [drinkLogs, today]);
 
   return (
     <ListCard>
