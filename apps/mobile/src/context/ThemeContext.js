@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { useEntitlements } from '../hooks/useEntitlements';
@@ -28,6 +28,13 @@ export function ThemeProvider({ themeId, appearance, children }) {
 /** Returns `{ themeId, isDark, colors }`. */
 export function useTheme() {
   return useContext(ThemeContext);
+}
+
+/** While `isInBackground`, a change of theme reaches `children` in a background render. */
+export function BackgroundThemeProvider({ isInBackground, children }) {
+  const theme = useTheme();
+  const deferredTheme = useDeferredValue(theme);
+  return <ThemeContext value={isInBackground ? deferredTheme : theme}>{children}</ThemeContext>;
 }
 
 /** Returns a hook for the style sheet that `defineStyles(colors)` defines, cached per palette. */

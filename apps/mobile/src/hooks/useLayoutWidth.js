@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 
-/** Returns `[width, onLayout]` for a view. `width` is 0 until its first layout. */
+/** Returns `[width, onLayout]` for a view. `width` is 0 until a background render after its layout. */
 export function useLayoutWidth() {
   const [width, setWidth] = useState(0);
 
   function handleLayout({ nativeEvent }) {
-    // A hidden screen reports a width of 0.
-    if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
+    const layoutWidth = nativeEvent.layout.width;
+    // A hidden screen can report a width of 0.
+    if (layoutWidth > 0) startTransition(() => setWidth(layoutWidth));
   }
 
   return [width, handleLayout];

@@ -3,6 +3,7 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { BackgroundStoreProvider } from '../context/StoreContext';
+import { BackgroundThemeProvider } from '../context/ThemeContext';
 
 /**
  * Renders a hidden tab at low priority, so it delays no tap and is ready when it is selected.
@@ -18,8 +19,10 @@ export function TabLayout({ children }) {
 
   return (
     <BackgroundStoreProvider isInBackground={!isFocused}>
-      {/* An error in a hidden tab must not replace the visible one. */}
-      <ErrorBoundary>{(isMounted || isFocused) && children}</ErrorBoundary>
+      <BackgroundThemeProvider isInBackground={!isFocused}>
+        {/* An error in a hidden tab must not replace the visible one. */}
+        <ErrorBoundary>{(isMounted || isFocused) && children}</ErrorBoundary>
+      </BackgroundThemeProvider>
     </BackgroundStoreProvider>
   );
 }

@@ -14,11 +14,11 @@ export function TabNavigator() {
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
       screenLayout={props => <TabLayout {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Savings" component={SavingsScreen} options={{ lazy: false }} />
-      <Tab.Screen name="Stats" component={StatsScreen} options={{ lazy: false }} />
+      <Tab.Screen name="Savings" component={SavingsScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="Coach" component={CoachScreen} />
     </Tab.Navigator>
   );
