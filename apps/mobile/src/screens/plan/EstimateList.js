@@ -2,12 +2,12 @@ import { countDaysInRange } from '@dwindle/taper';
 
 import { deleteEstimate, saveEstimate } from '../../actions/absences';
 import { ListRow, SectionHeader } from '../../components/common';
+import { ExpandableList } from '../../components/ExpandableList';
 import { EstimateSheet } from '../../components/EstimateSheet';
 import { useSheets } from '../../context/SheetContext';
 import { useRecords } from '../../context/StoreContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useUsageCommit } from '../../hooks/useUsageCommit';
-import { ExpandableList } from './ExpandableList';
 
 function EstimateRow({ estimate }) {
   const commitUsage = useUsageCommit();

@@ -12,11 +12,11 @@ import {
   ScreenHeader,
   SectionHeader,
 } from '../../components/common';
+import { ExpandableList } from '../../components/ExpandableList';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
 import { spacing } from '../../styles';
 import { EstimateList } from './EstimateList';
-import { ExpandableList } from './ExpandableList';
 import { PlanSummary } from './PlanSummary';
 import { WeekRow } from './WeekRow';
 

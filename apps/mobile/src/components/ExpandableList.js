@@ -1,15 +1,13 @@
 import { useState } from 'react';
 
-import { ListCard, TextLink } from '../../components/common';
-
-const COLLAPSED_COUNT = 3;
+import { ListCard, TextLink } from './common';
 
 /** A `ListCard` of the first few `items`, with a link such as "Show all 16 weeks" for the rest. */
-export function ExpandableList({ items, pluralName, renderItem }) {
+export function ExpandableList({ items, pluralName, collapsedCount = 3, renderItem }) {
   const [isExpanded, setIsExpanded] = useState(false);
   // The link takes a row of its own, so it never replaces a single item.
-  const isCollapsible = items.length > COLLAPSED_COUNT + 1;
-  const visibleItems = isCollapsible && !isExpanded ? items.slice(0, COLLAPSED_COUNT) : items;
+  const isCollapsible = items.length > collapsedCount + 1;
+  const visibleItems = isCollapsible && !isExpanded ? items.slice(0, collapsedCount) : items;
 
   return (
     <ListCard>
