@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { PixelRatio, useWindowDimensions, View } from 'react-native';
 
 import { Button, Screen, ScreenHeader } from '../../components/common';
+import { DeferredContent } from '../../components/DeferredContent';
 import { useRecords } from '../../context/StoreContext';
 import { createStylesHook, ThemeProvider } from '../../context/ThemeContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
@@ -58,7 +59,9 @@ export function ShareCardScreen({ navigation, route }) {
       <View aria-hidden style={styles.hiddenLayer}>
         <View ref={cardRef} collapsable={false} style={{ width: imageWidth }}>
           <ThemeProvider themeId={themeId} appearance={appearance}>
-            <StreakCard content={content} badgeDays={badgeDays} width={imageWidth} />
+            <DeferredContent>
+              <StreakCard content={content} badgeDays={badgeDays} width={imageWidth} />
+            </DeferredContent>
           </ThemeProvider>
         </View>
       </View>

@@ -11,6 +11,7 @@ import {
   Row,
   SectionHeader,
 } from '../../components/common';
+import { DeferredContent } from '../../components/DeferredContent';
 import { useFormat } from '../../hooks/useFormat';
 import { corners, spacing } from '../../styles';
 import { TRIGGER_DETAILS } from '../../utils/triggers';
@@ -68,11 +69,13 @@ export function TriggerReport({ events }) {
       <PatternCard events={events} />
       <SectionHeader title="When cravings come" />
       <HeatMapCard events={events} ranking={ranking} />
-      <SectionHeader title="How often you resist" />
-      <ResistRates ranking={ranking} />
-      <Note>
-        Each resisted craving and each logged drink counts once, if you gave it a trigger.
-      </Note>
+      <DeferredContent>
+        <SectionHeader title="How often you resist" />
+        <ResistRates ranking={ranking} />
+        <Note>
+          Each resisted craving and each logged drink counts once, if you gave it a trigger.
+        </Note>
+      </DeferredContent>
     </>
   );
 }
