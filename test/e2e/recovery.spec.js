@@ -71,3 +71,17 @@ test('starting over deletes the data only after confirmation', async ({ app, pag
 
   await expect(app.getText('How many cans on a usual day?')).toBeVisible();
 });
+
+test('a rendering error shows an accessible screen', async ({ app, page, expectedErrors }) => {
+  expectedErrors.push(/Simulated rendering error/);
+  await page.evaluate(() => {
+    globalThis.dwindleDev.services.TimeInput = () => {
+      throw new Error('Simulated rendering error');
+    };
+  });
+
+  await app.tapButton('Settings');
+
+  await expect(app.getText('Something went wrong')).toBeVisible();
+  await expectAccessible(page);
+});

@@ -148,6 +148,14 @@ test('a slow server lookup can be skipped', async ({ app, camera }) => {
   await expect(getBarcodeField(app)).toHaveValue(SERVER_ONLY_EAN_13);
 });
 
+test('a pending server lookup is accessible', async ({ app, camera, page }) => {
+  await camera.showCode(SERVER_ONLY_EAN_13);
+  await openScanner(app, { catalogMode: 'timingOut' });
+
+  await expect(app.getText('Looking it up online…')).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('Onboarding takes the usual drink from a scan', async ({ app, camera }) => {
   await camera.showCode(SERVER_ONLY_EAN_13);
   await app.launch();
