@@ -75,6 +75,20 @@ test('cancelling delete-all keeps everything', async ({ app, page }) => {
   expect(await readStorageEntries(page)).toEqual(expectedEntries);
 });
 
+test('delete-all is disabled while its backup is being saved', async ({ app, page }) => {
+  await app.launch({ sample: {} });
+  await page.evaluate(() => {
+    globalThis.dwindleDev.services.files.writeExport = () => new Promise(() => {});
+  });
+  await app.tapButton('Settings');
+  await app.tapButton('Delete all data');
+
+  await app.tapButton('Save a backup first');
+
+  await expect(app.getControl('Save a backup first')).toHaveAttribute('aria-busy', 'true');
+  await expect(app.getControl('Delete everything')).toBeDisabled();
+});
+
 test('export, delete all and restore give equal records and photos', async ({ app, page }) => {
   await app.launch();
   await restoreFromOnboarding({ app, page }, FIXTURE_FILE);

@@ -22,6 +22,7 @@ export function DeleteAllSheet({ onClose }) {
         label="Delete everything"
         icon="trash-outline"
         variant="danger"
+        disabled={isSaving}
         onPress={() => onClose(true)}
       />
       <Button label="Cancel" variant="secondary" onPress={() => onClose(false)} />
