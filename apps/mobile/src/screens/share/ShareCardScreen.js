@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { PixelRatio, useWindowDimensions, View } from 'react-native';
 
 import { Button, Screen, ScreenHeader } from '../../components/common';
-import { DeferredContent } from '../../components/DeferredContent';
 import { useRecords } from '../../context/StoreContext';
 import { createStylesHook, ThemeProvider } from '../../context/ThemeContext';
 import { useEntitlements } from '../../hooks/useEntitlements';
@@ -59,9 +58,7 @@ export function ShareCardScreen({ navigation, route }) {
       <View aria-hidden style={styles.hiddenLayer}>
         <View ref={cardRef} collapsable={false} style={{ width: imageWidth }}>
           <ThemeProvider themeId={themeId} appearance={appearance}>
-            <DeferredContent>
-              <StreakCard content={content} badgeDays={badgeDays} width={imageWidth} />
-            </DeferredContent>
+            <StreakCard content={content} badgeDays={badgeDays} width={imageWidth} />
           </ThemeProvider>
         </View>
       </View>
