@@ -23,6 +23,8 @@ export function Button({ label, icon, variant = 'primary', isLoading, style, ...
 
   return (
     <Touchable
+      // Without a label, Android names a control "busy" permanently once it has been busy.
+      aria-label={label}
       aria-busy={isLoading}
       style={[styles.button, variant === 'secondary' ? surfaceStyle : styles[variant], style]}
       {...touchableProps}

@@ -42,7 +42,6 @@ export function ListRow({
       onPress={onPress}
       style={[styles.content, trailing && styles.fill]}
       accessible
-      aria-busy={isLoading}
       {...accessibilityProps}
     >
       {icon ? <RowIcon icon={icon} tone={tone} /> : leading}
