@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -5,9 +6,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useEasedValue } from '../../hooks/useEasedValue';
 import { AppText } from './AppText';
 
-/** Text that counts to each new `value`, rendered through `formatValue`. */
+/** Text that counts to each new `value` once its screen is focused, formatted by `formatValue`. */
 export function AnimatedNumber({ value, formatValue, ...textProps }) {
-  const easedValue = useEasedValue(value);
+  const isFocused = useIsFocused();
+  const [targetValue, setTargetValue] = useState(value);
+  if (isFocused && targetValue !== value) setTargetValue(value);
+
+  const easedValue = useEasedValue(targetValue);
   const [displayedValue, setDisplayedValue] = useState(value);
 
   useAnimatedReaction(

@@ -38,8 +38,9 @@ function StatsHeader() {
 
 export function StatsScreen() {
   const hasTrends = hasTrendData(useProgress());
-  const [selection, setSelection] = useState({ unit: hasTrends ? 'week' : 'day', day: null });
-  const { unit } = selection;
+  const defaultUnit = hasTrends ? 'week' : 'day';
+  const [selection, setSelection] = useState({ unit: null, day: null });
+  const unit = selection.unit ?? defaultUnit;
   const hasChart = hasTrends || unit === 'day';
 
   return (
@@ -51,7 +52,11 @@ export function StatsScreen() {
         onChange={nextUnit => setSelection({ unit: nextUnit, day: null })}
       />
       {hasChart ? (
-        <CaffeinePeriodCard {...selection} onSelectDay={day => setSelection({ unit, day })} />
+        <CaffeinePeriodCard
+          unit={unit}
+          day={selection.day}
+          onSelectDay={day => setSelection({ unit, day })}
+        />
       ) : (
         <NotEnoughData />
       )}
