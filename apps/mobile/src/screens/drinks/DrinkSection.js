@@ -13,11 +13,12 @@ export function DrinkSection({ title, drinks, rowOffset = 0, onSelect, onEdit })
   // A stable callback lets the rows that a keystroke keeps skip rendering.
   const handleSelect = useLatestCallback(onSelect);
   const mountedIds = new Set(useDeferredValue(drinks, NO_DRINKS).map(drink => drink.id));
+  const urgentRowCount = Math.max(1, URGENT_ROW_COUNT - rowOffset);
   const visibleDrinks = drinks.filter(
-    (drink, index) => rowOffset + index < URGENT_ROW_COUNT || mountedIds.has(drink.id)
+    (drink, index) => index < urgentRowCount || mountedIds.has(drink.id)
   );
 
-  if (visibleDrinks.length === 0) return null;
+  if (drinks.length === 0) return null;
   return (
     <Column gap="md" role="group" aria-label={title}>
       <SectionHeader title={title} linkLabel={onEdit && 'Edit drinks'} onLinkPress={onEdit} />

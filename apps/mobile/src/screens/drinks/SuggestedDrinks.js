@@ -35,7 +35,6 @@ export function SuggestedDrinks({ market, onSelect }) {
       <DrinkSection
         title="Recent"
         drinks={recentDrinks}
-        rowOffset={favorites.length}
         onSelect={onSelect}
         onEdit={favorites.length === 0 ? openOwnDrinks : undefined}
       />
