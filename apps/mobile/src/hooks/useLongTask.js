@@ -15,7 +15,11 @@ export function useLongTask(task) {
   async function runTask() {
     setIsRunning(true);
     await waitForNextFrame();
-    return task().finally(() => setIsRunning(false));
+    try {
+      return await task();
+    } finally {
+      setIsRunning(false);
+    }
   }
 
   return [runTask, isRunning];

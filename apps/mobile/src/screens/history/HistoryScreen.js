@@ -10,11 +10,16 @@ import { listHistoryEntries } from './listHistoryEntries';
 // The rows and day headings that about fill a phone's screen.
 const INITIAL_ROW_COUNT = 9;
 
+/** Counts the heading as a row. An estimate has one row, and a day has one for each log. */
+function countRows(entry) {
+  return 1 + (entry.estimate ? 1 : entry.logs.length);
+}
+
 function countInitialEntries(entries) {
   let entryCount = 0;
   let rowCount = 0;
   while (rowCount < INITIAL_ROW_COUNT && entryCount < entries.length) {
-    rowCount += 1 + (entries[entryCount].logs?.length ?? 1);
+    rowCount += countRows(entries[entryCount]);
     entryCount++;
   }
   return entryCount;
