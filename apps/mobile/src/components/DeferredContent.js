@@ -1,6 +1,15 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** Mounts `children` in a background render, so content that starts off screen delays no tap. */
-export function DeferredContent({ children }) {
-  return useDeferredValue(true, false) ? children : null;
+/**
+ * Mounts `children` in a transition, so content that starts off screen delays no tap.
+ * `isUrgent` mounts them at once.
+ */
+export function DeferredContent({ isUrgent = false, children }) {
+  const [isMounted, setIsMounted] = useState(isUrgent);
+
+  useEffect(() => {
+    startTransition(() => setIsMounted(true));
+  }, []);
+
+  return isMounted || isUrgent ? children : null;
 }

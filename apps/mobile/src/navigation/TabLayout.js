@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useEffect, useState } from 'react';
 
+import { DeferredContent } from '../components/DeferredContent';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { BackgroundStoreProvider } from '../context/StoreContext';
 import { BackgroundThemeProvider } from '../context/ThemeContext';
@@ -11,17 +11,14 @@ import { BackgroundThemeProvider } from '../context/ThemeContext';
  */
 export function TabLayout({ children }) {
   const isFocused = useIsFocused();
-  const [isMounted, setIsMounted] = useState(isFocused);
-
-  useEffect(() => {
-    startTransition(() => setIsMounted(true));
-  }, []);
 
   return (
     <BackgroundStoreProvider isInBackground={!isFocused}>
       <BackgroundThemeProvider isInBackground={!isFocused}>
         {/* An error in a hidden tab must not replace the visible one. */}
-        <ErrorBoundary>{(isMounted || isFocused) && children}</ErrorBoundary>
+        <ErrorBoundary>
+          <DeferredContent isUrgent={isFocused}>{children}</DeferredContent>
+        </ErrorBoundary>
       </BackgroundThemeProvider>
     </BackgroundStoreProvider>
   );
