@@ -19,7 +19,10 @@ export function createFallibleStorage(devState) {
     if (fault === FAULT_BY_METHOD[method]) {
       throw new Error(`${method} failed because storageFault is '${fault}'`);
     }
-    return AsyncStorage[method](...args);
+    const result = await AsyncStorage[method](...args);
+    // A phone answers in a later task, whereas localStorage is synchronous.
+    await new Promise(resolve => setTimeout(resolve, 0));
+    return result;
   }
 
   return Object.fromEntries(
