@@ -4,11 +4,20 @@ export const DEFAULT_NOW = '2027-01-06T12:00:00Z';
 export const DAY_MS = 86_400_000;
 const LAUNCH_TIMEOUT_MS = 90_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+// An unselected tab is stacked behind the selected one, where Playwright counts it as visible.
+const OUTSIDE_HIDDEN_TABS = ':not([style*="z-index: -1"] *)';
 
 /** Returns the operations that journeys, benchmarks and screenshots perform on the app in `page`. */
 export function createAppDriver(page) {
   function getControl(name, role = 'button') {
     return page.getByRole(role, { name, exact: true });
+  }
+
+  function getText(text) {
+    return page
+      .getByText(text, { exact: true })
+      .and(page.locator(OUTSIDE_HIDDEN_TABS))
+      .filter({ visible: true });
   }
 
   function waitUntilLaunched() {
@@ -76,7 +85,7 @@ export function createAppDriver(page) {
     advanceDays,
     setVisibilityState,
     setClock: now => setDevValue('clockOffsetMs', Date.parse(now) - Date.now()),
-    getText: text => page.getByText(text, { exact: true }).filter({ visible: true }),
+    getText,
     tapButton: name => getControl(name).click(),
     selectOption: name => getControl(name, 'radio').click(),
     openTab: name => getControl(name, 'tab').click(),
