@@ -6,7 +6,7 @@ function waitForNextFrame() {
 }
 
 /**
- * Returns `[runTask, isRunning]` for an async `task` whose duration grows with the records.
+ * Returns `[runTask, isRunning]` for an async `task` that needs a spinner.
  * `runTask()` lets a frame show `isRunning` before the task blocks the JavaScript thread.
  */
 export function useLongTask(task) {
