@@ -5,7 +5,6 @@ import {
   useEffect,
   useLayoutEffect,
   useMemo,
-  useReducer,
   useState,
   useSyncExternalStore,
 } from 'react';
@@ -16,7 +15,7 @@ import { useServices } from './ServicesContext';
 const DEFAULT_SETTINGS = createEmptyRecords().settings;
 
 const StoreContext = createContext(null);
-const BackgroundRevisionContext = createContext(0);
+const BackgroundRecordsContext = createContext(null);
 
 export function StoreProvider({ children }) {
   const { storage } = useServices();
@@ -34,13 +33,14 @@ export function useStore() {
 }
 
 /**
- * While `isInBackground`, a change of the store renders `children` in a transition, which a tap can
- * interrupt. A notification from the store would render them synchronously.
+ * While `isInBackground`, a change of the records renders `children` in a transition, which a tap can
+ * interrupt. A notification from the store would render them synchronously. A change of only a
+ * device value, such as the catalog cache, can wait until they return to the foreground.
  */
 export function BackgroundStoreProvider({ isInBackground, children }) {
   const store = useStore();
   const [listeners] = useState(() => new Set());
-  const [revision, incrementRevision] = useReducer(count => count + 1, 0);
+  const [backgroundRecords, setBackgroundRecords] = useState(null);
 
   const childStore = useMemo(() => {
     function subscribe(listener) {
@@ -52,7 +52,11 @@ export function BackgroundStoreProvider({ isInBackground, children }) {
 
   // A layout effect, so that no frame shows the outdated state.
   useLayoutEffect(() => {
-    if (isInBackground) return store.subscribe(() => startTransition(incrementRevision));
+    if (isInBackground) {
+      return store.subscribe(() => {
+        startTransition(() => setBackgroundRecords(store.getState().records));
+      });
+    }
     const notifyListeners = () => listeners.forEach(listener => listener());
     notifyListeners();
     return store.subscribe(notifyListeners);
@@ -60,7 +64,7 @@ export function BackgroundStoreProvider({ isInBackground, children }) {
 
   return (
     <StoreContext value={childStore}>
-      <BackgroundRevisionContext value={revision}>{children}</BackgroundRevisionContext>
+      <BackgroundRecordsContext value={backgroundRecords}>{children}</BackgroundRecordsContext>
     </StoreContext>
   );
 }
@@ -69,7 +73,7 @@ export function BackgroundStoreProvider({ isInBackground, children }) {
 export function useStoreState(selector) {
   const store = useStore();
   // In the background this context triggers the render, in place of the subscription.
-  useContext(BackgroundRevisionContext);
+  useContext(BackgroundRecordsContext);
   return useSyncExternalStore(store.subscribe, () => selector(store.getState()));
 }
 
