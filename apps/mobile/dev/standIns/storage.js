@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { parseRecordKeys } from '../../src/storage/keys';
 
@@ -21,7 +22,7 @@ export function createFallibleStorage(devState) {
     }
     const result = await AsyncStorage[method](...args);
     // A phone answers in a later task, whereas localStorage is synchronous.
-    await new Promise(resolve => setTimeout(resolve, 0));
+    if (Platform.OS === 'web') await new Promise(resolve => setTimeout(resolve, 0));
     return result;
   }
 
