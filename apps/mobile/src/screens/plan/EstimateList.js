@@ -2,8 +2,8 @@ import { countDaysInRange } from '@dwindle/taper';
 
 import { deleteEstimate, saveEstimate } from '../../actions/absences';
 import { ListRow, SectionHeader } from '../../components/common';
-import { ExpandableList } from '../../components/ExpandableList';
 import { EstimateSheet } from '../../components/EstimateSheet';
+import { ExpandableList } from '../../components/ExpandableList';
 import { useSheets } from '../../context/SheetContext';
 import { useRecords } from '../../context/StoreContext';
 import { useFormat } from '../../hooks/useFormat';
